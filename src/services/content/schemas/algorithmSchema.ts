@@ -1,0 +1,74 @@
+import * as v from 'valibot';
+import { idListSchema, idSchema, textListSchema, textSchema } from './commonSchemas';
+
+const optionSchema = v.strictObject({
+  id: idSchema,
+  label: textSchema,
+  description: textSchema,
+  /** Self-contained short form for the breadcrumb, such as "Small LV". */
+  summary: textSchema,
+  findingTags: idListSchema,
+  illustrationId: v.optional(idSchema),
+  /** Follow-up step. Without it, traversal continues at the node's `nextNodeId`. */
+  nextNodeId: v.optional(idSchema),
+  isIndeterminate: v.optional(v.literal(true)),
+});
+
+const stepNodeSchema = v.strictObject({
+  id: idSchema,
+  kind: v.picklist(['question', 'calculator']),
+  blockId: idSchema,
+  title: textSchema,
+  prompt: textSchema,
+  hint: textSchema,
+  ultrasoundViewId: v.optional(idSchema),
+  /** Shown until the step has an answer. */
+  illustrationId: v.optional(idSchema),
+  /** Listed instead of an illustration on a step that needs no scan. */
+  causes: v.optional(textListSchema),
+  calculator: v.optional(
+    v.strictObject({
+      calculatorId: idSchema,
+      /** A band without an entry attaches the measurement and leaves the answer unchanged. */
+      optionIdByBandId: v.record(idSchema, idSchema),
+    }),
+  ),
+  options: v.pipe(v.array(optionSchema), v.minLength(2)),
+  /** Next main step, or the terminal node. */
+  nextNodeId: idSchema,
+});
+
+const terminalNodeSchema = v.strictObject({
+  id: idSchema,
+  kind: v.literal('terminal'),
+  /** In tie order. */
+  profileIds: idListSchema,
+});
+
+const profileRuleSchema = v.strictObject({
+  profileId: idSchema,
+  definingTagSets: v.array(idListSchema),
+  supportingTags: idListSchema,
+  excludingTags: idListSchema,
+  decidingNodeIds: idListSchema,
+});
+
+export const algorithmIdSchema = v.picklist(['shock', 'dyspnea']);
+
+export const algorithmSchema = v.strictObject({
+  id: algorithmIdSchema,
+  name: textSchema,
+  summary: textSchema,
+  illustrationId: idSchema,
+  sourceIds: idListSchema,
+  startNodeId: idSchema,
+  blocks: v.array(v.strictObject({ id: idSchema, name: textSchema })),
+  nodes: v.array(v.variant('kind', [stepNodeSchema, terminalNodeSchema])),
+  profileRules: v.array(profileRuleSchema),
+});
+
+export type AlgorithmId = v.InferOutput<typeof algorithmIdSchema>;
+export type Algorithm = v.InferOutput<typeof algorithmSchema>;
+export type StepNode = v.InferOutput<typeof stepNodeSchema>;
+export type StepOption = v.InferOutput<typeof optionSchema>;
+export type ProfileRule = v.InferOutput<typeof profileRuleSchema>;

@@ -1,0 +1,27 @@
+import type { Storage } from '../storage/storage';
+
+export interface Haptics {
+  /** Confirms a selection. */
+  playSelection(): void;
+  /** Calls for attention: an alert, or the end of a timer. */
+  playAlert(): void;
+}
+
+export interface KeepAwake {
+  activate(tag: string): void;
+  deactivate(tag: string): void;
+}
+
+/** Everything that the app needs from its environment. Each entry point supplies its own. */
+export interface AppServices {
+  historyStorage: Storage;
+  settingsStorage: Storage;
+  rawContent: unknown;
+  appVersion: string;
+  getCurrentTime(): Date;
+  /** Returns a UUID v7, so that ids sort by creation time. */
+  createId(): string;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+  hideSplashScreen(): void;
+}

@@ -1,0 +1,3 @@
+export function getRunKey(algorithmId: string, runId: string): string {
+  return `runs/${algorithmId}/${runId}`;
+}
