@@ -1,0 +1,43 @@
+import { buildCalculation } from '../../../test/recordBuilders';
+import { compareMeasurements } from './compareMeasurements';
+
+const earlier = buildCalculation();
+
+function listMeasurements(...args: Parameters<typeof compareMeasurements>) {
+  return compareMeasurements(...args).flatMap(({ measurements }) => measurements);
+}
+
+test('pairs the result and the inputs of the same quantity', () => {
+  const current = buildCalculation({
+    result: { value: 25, unit: '%' },
+    inputs: [{ id: 'max', label: 'Maximum', value: { value: 24, unit: 'mm' } }],
+  });
+  expect(listMeasurements([earlier], [current])).toMatchObject([
+    { label: 'Collapsibility', earlierValue: { value: 63.6 }, currentValue: { value: 25 } },
+    { label: 'Maximum', earlierValue: { value: 22 }, currentValue: { value: 24 } },
+  ]);
+});
+
+test('does not pair collapsibility with distensibility', () => {
+  const current = buildCalculation({ resultLabel: 'Distensibility' });
+  expect(listMeasurements([earlier], [current])).toMatchObject([
+    { label: 'Collapsibility', currentValue: undefined },
+    { label: 'Distensibility', earlierValue: undefined },
+  ]);
+});
+
+test('does not pair inputs whose units differ', () => {
+  const current = buildCalculation({
+    inputs: [{ id: 'max', label: 'Maximum', value: { value: 2.2, unit: 'cm' } }],
+  });
+  expect(listMeasurements([earlier], [current]).slice(1)).toMatchObject([
+    { currentValue: undefined },
+    { earlierValue: undefined },
+  ]);
+});
+
+test('lists only the result of a calculation that was not repeated', () => {
+  expect(listMeasurements([earlier], [])).toMatchObject([
+    { earlierValue: earlier.result, currentValue: undefined },
+  ]);
+});
