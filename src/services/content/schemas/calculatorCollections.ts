@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { idSchema } from './commonSchemas';
+import { calculatorSchema, tamponadeCriterionSchema } from './calculatorSchema';
 
 export const calculatorCollectionSchemas = {
-  calculators: v.array(v.object({ id: idSchema })),
-  tamponadeCriteria: v.array(v.object({ id: idSchema })),
+  calculators: v.array(calculatorSchema),
+  tamponadeCriteria: v.array(tamponadeCriterionSchema),
 };
