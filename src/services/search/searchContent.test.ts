@@ -1,0 +1,67 @@
+import fc from 'fast-check';
+import { content } from '../../../test/shippedContent';
+import { searchGlossary } from './searchContent';
+
+const searchTermIds = (query) => searchGlossary(content, query).map((term) => term.id);
+
+describe('searchGlossary', () => {
+  test.each([
+    ['tapse', 'tapse'],
+    [' TAPSE ', 'tapse'],
+    ["e'", 'e_prime'],
+    ['E’', 'e_prime'],
+    ['e prime', 'e_prime'],
+    ['eprime', 'e_prime'],
+    ["E/e'", 'e_e_prime_ratio'],
+    ['e wave', 'e_wave'],
+    ['b lines', 'b_lines'],
+    ['B-line', 'b_lines'],
+    ['blines', 'b_lines'],
+    ['EF', 'lvef'],
+    ['colour doppler', 'color_doppler'],
+    ['non-invasive', 'niv'],
+    ['Mcconnell’s', 'mcconnell'],
+    ['taps', 'tapse'],
+    ['point lung', 'lung_point'],
+  ])('ranks the intended term first for %j', (query, expectedId) => {
+    expect(searchTermIds(query)[0]).toBe(expectedId);
+  });
+
+  test('ranks every term first for its abbreviation', () => {
+    const terms = content.glossary.filter((term) => term.abbreviation);
+    expect(terms.map((term) => searchTermIds(term.abbreviation)[0])).toEqual(
+      terms.map((term) => term.id),
+    );
+  });
+
+  test('ranks every term first for its name', () => {
+    expect(content.glossary.map(({ term }) => searchTermIds(term)[0])).toEqual(
+      content.glossary.map((term) => term.id),
+    );
+  });
+
+  test('finds a term by a word of its definition', () => {
+    expect(searchTermIds('mainstem')).toContain('lung_pulse');
+  });
+
+  test('does not match a single letter apart from the word after it', () => {
+    expect(searchTermIds('b lines')).not.toContain('barcode_sign');
+  });
+
+  test.each(['(', '*', '\\', '|', 'zzzz', 'щ'])('finds nothing for %j', (query) => {
+    expect(searchTermIds(query)).toEqual([]);
+  });
+
+  test('ignores punctuation around a word', () => {
+    expect(searchTermIds('(tapse*\\')).toEqual(searchTermIds('tapse'));
+  });
+
+  test('gives the same result for any query when it is padded and in capitals', () => {
+    fc.assert(
+      fc.property(fc.string({ maxLength: 6 }), (query) => {
+        expect(searchTermIds(`  ${query.toUpperCase()} `)).toEqual(searchTermIds(query));
+      }),
+      { seed: 1, numRuns: 200 },
+    );
+  });
+});
