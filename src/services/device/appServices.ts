@@ -1,3 +1,5 @@
+import type { View } from 'react-native';
+import type { Settings } from '../settings/settings';
 import type { Storage } from '../storage/storage';
 
 export interface Haptics {
@@ -24,4 +26,8 @@ export interface AppServices {
   haptics: Haptics;
   keepAwake: KeepAwake;
   hideSplashScreen(): void;
+  /** Applies the appearance setting to what the system draws: bars, menus and the keyboard. */
+  setSystemAppearance(appearance: Settings['appearance']): void;
+  /** Moves the screen reader's cursor to `view`. */
+  moveAccessibilityFocus(view: View): void;
 }

@@ -1,0 +1,33 @@
+export { XStack, YStack } from 'tamagui';
+export { BulletList } from './BulletList';
+export { Button, HeaderButton, IconButton } from './Button';
+export { ButtonRow } from './ButtonRow';
+export { Callout } from './Callout';
+export { Card, Divider, GroupedCell, RowGroup } from './Card';
+export { CheckboxRow } from './CheckboxRow';
+export { Chip } from './Chip';
+export { ConfirmDialog } from './ConfirmDialog';
+export { Disclosure } from './Disclosure';
+export { EmptyState } from './EmptyState';
+export { Icon, IconTile } from './Icon';
+export { Input } from './Input';
+export { ListRow } from './ListRow';
+export { LIST_CONTENT_STYLE, Screen } from './Screen';
+export { Section, SectionHeader } from './Section';
+export { SegmentedControl } from './SegmentedControl';
+export { Sheet } from './Sheet';
+export { Text } from './Text';
+export { TONE_COLORS, type ColorName, type Tone } from './theme/colors';
+export { FONT_ASSETS } from './theme/fontAssets';
+export * from './theme/metrics';
+export {
+  ScanTheme,
+  ThemeProvider,
+  useActiveColorScheme,
+  useColors,
+  useLayoutScale,
+} from './theme/ThemeProvider';
+export { FONT_FAMILIES } from './theme/typography';
+export { ToastProvider, useShowToast } from './Toast';
+export { Touchable } from './Touchable';
+export { useAnnouncement } from './useAnnouncement';

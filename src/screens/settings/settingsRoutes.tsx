@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+export type SettingsParamList = { Settings: undefined };
+
+export function renderSettingsRoutes(): ReactElement {
+  return <></>;
+}

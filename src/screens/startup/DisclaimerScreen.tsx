@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import {
+  Button,
+  Card,
+  CheckboxRow,
+  Screen,
+  Text,
+  useLayoutScale,
+  useShowToast,
+  YStack,
+} from '../../../components';
+import { DisclaimerText } from '../../components/DisclaimerText';
+import { useContent, useSettings, useSettingsStore } from '../../hooks/appState';
+
+export function DisclaimerScreen(): ReactElement {
+  const { version } = useContent().manifest;
+  const { acceptDisclaimer } = useSettingsStore();
+  const isContentUpdate = useSettings().disclaimerAcceptedVersion !== undefined;
+  const { isStacked } = useLayoutScale();
+  const showToast = useShowToast();
+  const [isProfessional, setIsProfessional] = useState(false);
+
+  function submitAcceptance(): void {
+    if (acceptDisclaimer(version)) return;
+    showToast({
+      kind: 'error',
+      message: 'Your acceptance could not be stored. You will be asked again next time.',
+    });
+  }
+
+  const acceptanceControls = (
+    <>
+      <Card>
+        <CheckboxRow
+          label="I am a healthcare professional"
+          isChecked={isProfessional}
+          onChange={setIsProfessional}
+        />
+      </Card>
+      <Button label="Continue" isDisabled={!isProfessional} onPress={submitAcceptance} />
+    </>
+  );
+
+  return (
+    <Screen safeEdges={['top', 'bottom']} footer={!isStacked && acceptanceControls}>
+      <YStack
+        flexGrow={1}
+        justifyContent="center"
+        gap={4}
+        paddingTop={24}
+        paddingBottom={12}
+        paddingHorizontal={4}
+      >
+        <Text role="heading" variant="largeTitle">
+          Sonotrail
+        </Text>
+        <Text color="textMuted">
+          {isContentUpdate
+            ? `The clinical content was updated to version ${version}. Please confirm again.`
+            : 'Bedside ultrasound for shock and acute dyspnea, step by step.'}
+        </Text>
+      </YStack>
+      <DisclaimerText />
+      {isStacked && acceptanceControls}
+    </Screen>
+  );
+}

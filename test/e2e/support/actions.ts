@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test';
+
+export async function openApp(page: Page, scenarioName?: string) {
+  await page.goto(scenarioName ? `/?scenario=${scenarioName}` : '/');
+  await page.getByRole('heading').first().waitFor({ timeout: 120_000 });
+}
+
+/** A string must match the whole accessible name. */
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await getButton(page, name).click();
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Presses the back control of the navigation bar. */
+export async function goBack(page: Page) {
+  await page
+    .getByLabel(/^Go back$|, back$/)
+    .filter({ visible: true })
+    .last()
+    .click();
+}
