@@ -1,5 +1,7 @@
 import * as v from 'valibot';
+import { conflictSchema } from './adviceSchema';
 import { algorithmSchema } from './algorithmSchema';
+import { findingSchema } from './findingSchema';
 import { profileSchema } from './profileSchema';
 import { sourceSchema } from './sourceSchema';
 
@@ -7,6 +9,6 @@ export const algorithmCollectionSchemas = {
   sources: v.array(sourceSchema),
   algorithms: v.array(algorithmSchema),
   profiles: v.array(profileSchema),
-  findings: v.array(v.object({ tag: v.string() })),
-  conflicts: v.array(v.object({ id: v.string() })),
+  findings: v.array(findingSchema),
+  conflicts: v.array(conflictSchema),
 };

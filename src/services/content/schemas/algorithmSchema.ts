@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { idListSchema, idSchema, textListSchema, textSchema } from './commonSchemas';
+import { tagConditionSchema } from './tagConditionSchema';
 
 const optionSchema = v.strictObject({
   id: idSchema,
@@ -36,6 +37,8 @@ const stepNodeSchema = v.strictObject({
   options: v.pipe(v.array(optionSchema), v.minLength(2)),
   /** Next main step, or the terminal node. */
   nextNodeId: idSchema,
+  /** Sources of the thresholds in `hint` and `options`. */
+  sourceIds: idListSchema,
 });
 
 const terminalNodeSchema = v.strictObject({
@@ -45,13 +48,32 @@ const terminalNodeSchema = v.strictObject({
   profileIds: idListSchema,
 });
 
+const tagSetListSchema = v.array(v.pipe(idListSchema, v.nonEmpty()));
+
 const profileRuleSchema = v.strictObject({
   profileId: idSchema,
-  definingTagSets: v.array(idListSchema),
+  /** A complete set makes the profile likely. One abnormal tag of a set makes it possible. */
+  definingTagSets: tagSetListSchema,
+  /** A complete set makes the profile possible. */
+  suggestiveTagSets: tagSetListSchema,
+  /** These only add to the match count. */
   supportingTags: idListSchema,
+  /** Each prevents the profile from being possible, but not from being likely. */
   excludingTags: idListSchema,
+  /** While one of these steps is unassessed, the profile is not excluded. */
   decidingNodeIds: idListSchema,
+  /** Offered with the profile while `condition` holds. */
+  calculator: v.optional(
+    v.strictObject({
+      calculatorId: idSchema,
+      label: textSchema,
+      condition: tagConditionSchema,
+      overrides: v.array(v.strictObject({ overrideId: idSchema, condition: tagConditionSchema })),
+    }),
+  ),
 });
+
+const resultSummarySchema = v.strictObject({ title: textSchema, text: textSchema });
 
 export const algorithmIdSchema = v.picklist(['shock', 'dyspnea']);
 
@@ -65,6 +87,11 @@ export const algorithmSchema = v.strictObject({
   blocks: v.array(v.strictObject({ id: idSchema, name: textSchema })),
   nodes: v.array(v.variant('kind', [stepNodeSchema, terminalNodeSchema])),
   profileRules: v.array(profileRuleSchema),
+  /** Shown when no profile is likely. */
+  noPatternSummary: resultSummarySchema,
+  /** Shown when more than one profile is likely. */
+  mixedSummary: resultSummarySchema,
+  resultNotes: v.array(v.strictObject({ condition: tagConditionSchema, text: textSchema })),
 });
 
 export type AlgorithmId = v.InferOutput<typeof algorithmIdSchema>;

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { adviceItemSchema } from './adviceSchema';
 import { idListSchema, idSchema, textListSchema, textSchema } from './commonSchemas';
 
 export const profileSchema = v.strictObject({
@@ -13,7 +14,11 @@ export const profileSchema = v.strictObject({
   normalIllustrationId: idSchema,
   keyFindings: textListSchema,
   pitfalls: textListSchema,
-  management: v.array(v.strictObject({ text: textSchema })),
+  /** In order of priority. The result shows the items with `isFirstAction`. */
+  management: v.array(
+    v.strictObject({ ...adviceItemSchema.entries, isFirstAction: v.optional(v.literal(true)) }),
+  ),
+  /** Each item completes the word "Avoid". */
   contraindications: textListSchema,
   calculatorIds: idListSchema,
   differentialProfileIds: idListSchema,
