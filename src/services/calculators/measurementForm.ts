@@ -1,0 +1,57 @@
+import type { MeasurementCalculator, Method, Mode } from '../content/schemas/calculatorSchema';
+
+/** What the user has typed and chosen in a measurement calculator. */
+export interface MeasurementForm {
+  modeId: string | undefined;
+  /** One text per beat, as typed. An absent field or beat is empty. */
+  textsByFieldId: Readonly<Record<string, readonly string[]>>;
+  /** The user answered the unit question for the current texts. */
+  isUnitConfirmed: boolean;
+}
+
+export function createForm(calculator: MeasurementCalculator): MeasurementForm {
+  return {
+    modeId: calculator.modeSwitch?.modes[0]?.id,
+    textsByFieldId: {},
+    isUnitConfirmed: false,
+  };
+}
+
+export function getEntryText(form: MeasurementForm, fieldId: string, beatIndex: number): string {
+  return form.textsByFieldId[fieldId]?.[beatIndex] ?? '';
+}
+
+/** Returns `form` with one text replaced. The unit question applies anew to the changed texts. */
+export function setEntryText(
+  form: MeasurementForm,
+  fieldId: string,
+  beatIndex: number,
+  text: string,
+): MeasurementForm {
+  const length = Math.max(form.textsByFieldId[fieldId]?.length ?? 0, beatIndex + 1);
+  const texts = Array.from({ length }, (_, index) =>
+    index === beatIndex ? text : getEntryText(form, fieldId, index),
+  );
+  return {
+    ...form,
+    textsByFieldId: { ...form.textsByFieldId, [fieldId]: texts },
+    isUnitConfirmed: false,
+  };
+}
+
+export function findMode(
+  calculator: MeasurementCalculator,
+  modeId: string | undefined,
+): Mode | undefined {
+  return calculator.modeSwitch?.modes.find((mode) => mode.id === modeId);
+}
+
+/** Returns the methods that are available in a mode, in order of preference. */
+export function listMethods(
+  calculator: MeasurementCalculator,
+  modeId: string | undefined,
+): Method[] {
+  return calculator.methods.filter(
+    (method) => method.modeId === undefined || method.modeId === modeId,
+  );
+}
