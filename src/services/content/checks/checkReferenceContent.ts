@@ -30,11 +30,9 @@ function isValidRange({ low, high, isExclusive }: NormalRange): boolean {
 
 function checkNormalValues(content: Content): string[] {
   const normalValues = content.normalValues.flatMap((table) => table.values);
-  const illustrationIds = content.normalValues.map((table) => table.illustrationId);
   const sourceIds = normalValues.map((value) => value.sourceId);
   return [
     ...checkUniqueIds([...content.normalValues, ...normalValues], 'normalValues'),
-    ...checkReferences(illustrationIds, content.illustrations, 'illustrationId', 'normalValues'),
     ...checkReferences(sourceIds, content.sources, 'sourceId', 'normalValues'),
     ...normalValues
       .filter((value) => !value.ranges.every(isValidRange))

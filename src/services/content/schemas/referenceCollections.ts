@@ -40,10 +40,8 @@ const normalValueSchema = v.strictObject({
 const normalValueTableSchema = v.strictObject({
   id: idSchema,
   name: textSchema,
-  summary: textSchema,
   /** Applies to every row. */
   note: textSchema,
-  illustrationId: idSchema,
   values: v.array(normalValueSchema),
 });
 

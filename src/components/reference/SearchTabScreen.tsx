@@ -1,0 +1,70 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, type ReactElement } from 'react';
+import { Button, EmptyState, useAnnouncement, YStack } from '../../../components';
+import { GroupedList, type GroupedListProps } from '../../../components/GroupedList';
+import { SearchField } from '../../../components/SearchField';
+import { useContent } from '../../hooks/appState';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
+import type { Content } from '../../services/content/contentSchema';
+import { TabScreen } from '../TabScreen';
+
+interface SearchTabScreenProps<Item> extends GroupedListProps<Item> {
+  title: string;
+  searchLabel: string;
+  searchContent: (content: Content, query: string) => Item[];
+  /** What to try when nothing matches. */
+  noMatchHint: string;
+}
+
+function formatMatchCount(matchCount: number): string {
+  if (matchCount === 0) return 'No matches';
+  return matchCount === 1 ? '1 match' : `${matchCount} matches`;
+}
+
+/** A tab with a search field. It lists `sections` until there is a query, and then the matches. */
+export function SearchTabScreen<Item extends { id: string }>({
+  title,
+  searchLabel,
+  searchContent,
+  noMatchHint,
+  sections,
+  renderRow,
+  header,
+}: SearchTabScreenProps<Item>): ReactElement {
+  const content = useContent();
+  const { text, query, changeText } = useSearchQuery();
+  const matches = useMemo(
+    () => (query === '' ? undefined : searchContent(content, query)),
+    [content, query, searchContent],
+  );
+  useAnnouncement(matches && formatMatchCount(matches.length));
+
+  function getListProps(): Omit<GroupedListProps<Item>, 'renderRow'> {
+    if (!matches) return { sections, header };
+    const matchSummary = formatMatchCount(matches.length);
+    if (matches.length > 0) return { sections: [{ title: matchSummary, data: matches }] };
+    return {
+      sections: [],
+      header: (
+        <EmptyState icon={SearchX} title={matchSummary} message={noMatchHint}>
+          <Button variant="tinted" label="Show all" onPress={() => changeText('')} />
+        </EmptyState>
+      ),
+    };
+  }
+
+  return (
+    <TabScreen
+      title={title}
+      layout="list"
+      header={
+        <YStack paddingVertical={4}>
+          <SearchField label={searchLabel} value={text} onChangeText={changeText} />
+        </YStack>
+      }
+    >
+      {/* The key resets the scroll position, so that the best match is in view. */}
+      <GroupedList key={query} renderRow={renderRow} {...getListProps()} />
+    </TabScreen>
+  );
+}
