@@ -1,7 +1,19 @@
 import type { ReactElement } from 'react';
+import { Stack } from '../navigation/rootStack';
+import { NormalValuesScreen } from './NormalValuesScreen';
+import { SourcesScreen } from './SourcesScreen';
 
-export type ReferenceParamList = { Sources: undefined };
+export type ReferenceParamList = { NormalValues: undefined; Sources: undefined };
 
 export function renderReferenceRoutes(): ReactElement {
-  return <></>;
+  return (
+    <>
+      <Stack.Screen
+        name="NormalValues"
+        component={NormalValuesScreen}
+        options={{ title: 'Normal values' }}
+      />
+      <Stack.Screen name="Sources" component={SourcesScreen} />
+    </>
+  );
 }

@@ -40,6 +40,7 @@ const normalValueSchema = v.strictObject({
 const normalValueTableSchema = v.strictObject({
   id: idSchema,
   name: textSchema,
+  shortName: textSchema,
   /** Applies to every row. */
   note: textSchema,
   values: v.array(normalValueSchema),
