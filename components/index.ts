@@ -17,6 +17,7 @@ export { Section, SectionHeader } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { Text } from './Text';
+export { TextField } from './TextField';
 export { TONE_COLORS, type ColorName, type Tone } from './theme/colors';
 export { FONT_ASSETS } from './theme/fontAssets';
 export * from './theme/metrics';

@@ -14,7 +14,6 @@ export interface FindingComparison {
 export interface ProfileComparison {
   earlierNames: string[];
   currentNames: string[];
-  isChanged: boolean;
   /** Earlier likely profiles that are no longer listed while some steps were not reassessed. */
   unconfirmedNames: string[];
 }
@@ -44,13 +43,18 @@ export function compareFindings(
     const current = findAssessedAnswer(currentSteps, nodeId);
     if (!earlier && !current) return [];
     const status = getFindingStatus(earlier, current);
-    return { nodeId, title, earlierAnswer: earlier?.label, currentAnswer: current?.label, status };
+    return {
+      nodeId,
+      title,
+      earlierAnswer: earlier?.summary,
+      currentAnswer: current?.summary,
+      status,
+    };
   });
 }
 
 /** Compares all likely profiles, so that one that only lost first rank does not read as resolved. */
 export function compareProfiles(predecessor: Predecessor, result: RunResult): ProfileComparison {
-  const earlierIds = predecessor.likelyProfiles.map(({ profileId }) => profileId);
   const currentIds = result.likely.map(({ profileId }) => profileId);
   const isIncomplete = compareFindings(predecessor.steps, result.steps).some(
     ({ status }) => status === 'notReassessed',
@@ -58,7 +62,6 @@ export function compareProfiles(predecessor: Predecessor, result: RunResult): Pr
   return {
     earlierNames: predecessor.likelyProfiles.map(({ name }) => name),
     currentNames: result.likely.map(({ name }) => name),
-    isChanged: earlierIds.join() !== currentIds.join(),
     unconfirmedNames: predecessor.likelyProfiles
       .filter(({ profileId }) => isIncomplete && !currentIds.includes(profileId))
       .map(({ name }) => name),

@@ -9,7 +9,7 @@ export interface MeasurementComparison {
   currentValue: Observation['value'] | undefined;
 }
 
-export interface CalculationComparison {
+interface CalculationComparison {
   id: string;
   calculatorName: string;
   /** The result first. Inputs and secondary results follow only when both records hold it. */

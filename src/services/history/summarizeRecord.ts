@@ -6,7 +6,8 @@ interface RecordSummary {
   subtitle: string;
 }
 
-function joinParts(parts: string[]): string {
+/** Joins the parts that are not blank. */
+export function joinParts(parts: string[]): string {
   return parts.filter((part) => part.trim() !== '').join(' · ');
 }
 

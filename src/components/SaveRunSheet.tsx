@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useHistoryStore } from '../hooks/appState';
+import type { Run } from '../services/algorithm/run';
+import type { RunResult } from '../services/algorithm/runResult';
+import { AnnotationSheet } from './AnnotationSheet';
+
+interface SaveRunSheetProps {
+  isOpen: boolean;
+  run: Run;
+  result: RunResult;
+  /** Called once, after the write. The caller closes the sheet and discards the run. */
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+export function SaveRunSheet({
+  isOpen,
+  run,
+  result,
+  ...callbacks
+}: SaveRunSheetProps): ReactElement | null {
+  const historyStore = useHistoryStore();
+  if (!isOpen) return null;
+  return (
+    <AnnotationSheet
+      title="Save run"
+      initialAnnotation={{ label: run.predecessor?.label ?? '', note: '' }}
+      successMessage="Run saved to History"
+      writeAnnotation={(annotation) => historyStore.saveRun(run, result, annotation)}
+      {...callbacks}
+    />
+  );
+}
