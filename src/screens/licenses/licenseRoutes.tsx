@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { Stack } from '../navigation/rootStack';
+import { LicensesScreen } from './LicensesScreen';
 
 export type LicenseParamList = { Licenses: undefined };
 
 export function renderLicenseRoutes(): ReactElement {
-  return <></>;
+  return <Stack.Screen name="Licenses" component={LicensesScreen} />;
 }
