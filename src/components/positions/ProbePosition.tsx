@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Card, Text, XStack, YStack } from '../../../components';
+import { Card, Divider, Text, XStack, YStack } from '../../../components';
 import { useContent } from '../../hooks/appState';
 import { getById } from '../../services/content/getById';
 import { DrawingPanel } from './DrawingPanel';
@@ -46,6 +46,7 @@ export function ProbePosition({ ultrasoundViewId }: { ultrasoundViewId: string }
           ))}
         </XStack>
       </YStack>
+      <Divider />
       <YStack padding={16} gap={8}>
         <YStack gap={2}>
           <Text role="heading" variant="headline">

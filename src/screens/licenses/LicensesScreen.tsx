@@ -3,11 +3,9 @@ import licenses from '../../../assets/licenses.json';
 import { ListRow, RowGroup, Screen, Text } from '../../../components';
 import { LicenseSheet, type License } from './LicenseSheet';
 
-const MAX_LISTED_NAMES = 3;
-
 function summarizeComponents(license: License): string {
   const names = license.notices.flatMap((notice) => notice.names);
-  return names.length > MAX_LISTED_NAMES ? `${names.length} components` : names.join(', ');
+  return names.length > 1 ? `${names.length} components` : names.join();
 }
 
 export function LicensesScreen(): ReactElement {
@@ -15,8 +13,7 @@ export function LicensesScreen(): ReactElement {
   return (
     <Screen>
       <Text color="textMuted" padding={4}>
-        Sonotrail is built with open-source software. Choose a license to read its terms and see who
-        made each part.
+        Sonotrail is built with open-source software under these licenses.
       </Text>
       <RowGroup>
         {licenses.map((license) => (
