@@ -50,7 +50,6 @@ const sceneParametersSchema = v.variant('type', [
     type: v.literal('lungBase'),
     effusion: v.picklist(['none', 'small', 'large', 'septated']),
     lung: v.picklist(['aerated', 'compressed', 'dynamicBronchogram', 'staticBronchogram']),
-    hasCalipers: v.boolean(),
   }),
   v.strictObject({ type: v.literal('pleuralSeparation') }),
   v.strictObject({ type: v.literal('upperQuadrant'), hasFreeFluid: v.boolean() }),
@@ -62,6 +61,8 @@ const illustrationSchema = v.strictObject({
   name: textSchema,
   /** Follows "Illustration · ". */
   caption: textSchema,
+  /** Explains the outline that only the still form has. Follows the caption. */
+  stillLegend: v.optional(textSchema),
   /** Read by screen readers. */
   description: textSchema,
   /** Says what is seen without naming the finding, for practice cases. */

@@ -1,0 +1,135 @@
+import { CONVEX_FIELD, getBeamPoint } from '../drawing/fields';
+import {
+  createEllipse,
+  createList,
+  createRibbon,
+  parsePoints,
+  sampleContour,
+  transform,
+  translate,
+} from '../drawing/geometry';
+import {
+  createDepthGradient,
+  createSoftFill,
+  createSoftStroke,
+  FLUID,
+  getGray,
+} from '../drawing/paints';
+import type { Contour, Layer, Point } from '../drawing/scene';
+import { getInspiration } from '../drawing/timing';
+
+export const BODY_WALL_RADIUS = 134;
+
+export const LIVER = createDepthGradient(CONVEX_FIELD, [
+  [BODY_WALL_RADIUS, getGray(52)],
+  [CONVEX_FIELD.farRadius, getGray(41)],
+]);
+
+/** Returns the contours of organs that move `excursion` toward the feet on inspiration. */
+export function followBreath(
+  contours: readonly Contour[],
+  excursion: number,
+): (phase: number) => Contour[] {
+  return (phase) => {
+    const distance = excursion * getInspiration(phase);
+    return contours.map((contour) => translate(contour, distance, -0.1 * distance));
+  };
+}
+
+/** Returns a hepatic vein, which has no visible wall, and portal branches, which have bright ones. */
+export function createLiverVessels([x, y]: Point, excursion: number): Layer[] {
+  const hepaticVein = createRibbon(parsePoints('14,-34 0,-16 -12,6 -18,28'), [0.3, 1.8, 3, 3.8]);
+  const portalBranches = [
+    createEllipse([34, -8], 7, 3.2, -25),
+    createEllipse([52, -48], 3.5, 2, -10),
+  ];
+  const place = (contours: Contour[]): Layer['contours'] =>
+    followBreath(
+      contours.map((contour) => translate(contour, x, y)),
+      excursion,
+    );
+  return [
+    {
+      name: 'hepaticVein',
+      curve: 'closedSpline',
+      paints: [{ fill: getGray(9), stroke: getGray(9), strokeWidth: 2.5, strokeOpacity: 0.4 }],
+      contours: place([hepaticVein]),
+    },
+    {
+      name: 'portalBranches',
+      curve: 'closedSpline',
+      paints: [{ fill: getGray(9), stroke: getGray(85), strokeWidth: 2.2, strokeOpacity: 0.8 }],
+      contours: place(portalBranches),
+    },
+  ];
+}
+
+const KIDNEY = '-74,2 -62,-23 -30,-35 10,-37 48,-30 72,-10 70,16 44,32 12,29 -14,30 -48,31 -68,20';
+const RENAL_SINUS =
+  '-44,3 -36,-7 -26,-5 -18,-14 -6,-8 4,-15 16,-8 28,-12 34,-3 45,2 34,11 20,11 8,21 -6,18 -18,11 -32,13';
+const PYRAMID_CENTERS = '-48,-10 -28,-19 -5,-22 19,-21 42,-14 -42,19 36,19';
+
+/** Returns the kidney in its long axis: bright capsule, dark cortex and pyramids, bright sinus. */
+export function createKidney(center: Point, degrees: number, excursion: number): Layer[] {
+  const place = (contours: Contour[]): Layer['contours'] =>
+    followBreath(
+      contours.map((contour) => translate(transform(contour, [0, 0], 1, degrees), ...center)),
+      excursion,
+    );
+  const pyramids = parsePoints(PYRAMID_CENTERS).map((point) =>
+    createEllipse(point, 6, 4.5).filter((_, index) => index % 2 === 0),
+  );
+  return [
+    {
+      name: 'kidney',
+      curve: 'closedSpline',
+      paints: [
+        { stroke: getGray(85), strokeWidth: 10, strokeOpacity: 0.3 },
+        { fill: getGray(33), stroke: getGray(92), strokeWidth: 3 },
+      ],
+      contours: place([parsePoints(KIDNEY)]),
+    },
+    {
+      name: 'renalPyramids',
+      curve: 'closedSpline',
+      paints: [{ fill: getGray(19), stroke: getGray(19), strokeWidth: 4, strokeOpacity: 0.45 }],
+      contours: place(pyramids),
+    },
+    {
+      name: 'renalSinus',
+      curve: 'closedSpline',
+      paints: createSoftFill(getGray(82), 3.5),
+      contours: place([parsePoints(RENAL_SINUS)]),
+    },
+  ];
+}
+
+/** Returns `vertebraCount` bright arches along `line`, with the shadow that they cast. */
+export function createSpine(line: Contour, vertebraCount: number): Layer[] {
+  const vertebrae = createList(vertebraCount, (index) =>
+    [0.1, 0.5, 0.9].map((fraction): Point => {
+      const [x, y] = sampleContour(line, (index + fraction) / vertebraCount);
+      return [x, fraction === 0.5 ? y - 4 : y];
+    }),
+  );
+  const castShadow = ([x, y]: Point): Point => {
+    const degrees =
+      (Math.atan2(x - CONVEX_FIELD.origin[0], y - CONVEX_FIELD.origin[1]) * 180) / Math.PI;
+    return getBeamPoint(CONVEX_FIELD, degrees, CONVEX_FIELD.farRadius + 30);
+  };
+  const shadows = vertebrae.map((vertebra) => [...vertebra, ...vertebra.map(castShadow).reverse()]);
+  return [
+    {
+      name: 'spineShadow',
+      curve: 'polygon',
+      paints: createSoftFill(FLUID, 5, 0.85),
+      contours: shadows,
+    },
+    {
+      name: 'spine',
+      curve: 'openSpline',
+      paints: createSoftStroke(getGray(96), 4.2),
+      contours: vertebrae,
+    },
+  ];
+}
