@@ -3,7 +3,7 @@ import { algorithmIdSchema } from '../../src/services/content/schemas/algorithmS
 import { idSchema } from '../../src/services/content/schemas/commonSchemas';
 
 /** A missing key means that the report does not state the finding. */
-const caseFindingsSchema = v.partial(
+export const caseFindingsSchema = v.partial(
   v.strictObject({
     ventilation: v.picklist(['spontaneous', 'mechanical']),
     ivc: v.picklist(['small_collapsing', 'intermediate', 'plethoric']),
