@@ -1,11 +1,11 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MOTION_DURATION_MS } from './theme/metrics';
 import { useColors } from './theme/ThemeProvider';
 import { ToastHost } from './Toast';
+import { useEntryProgress } from './useEntryProgress';
 
 const ENTRY_DISTANCE = 40;
 
@@ -23,10 +23,7 @@ interface OverlayProps {
 export function Overlay({ label, position, onClose, children }: OverlayProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const progress = useSharedValue(0);
-  useEffect(() => {
-    progress.set(withTiming(1, { duration: MOTION_DURATION_MS }));
-  }, [progress]);
+  const progress = useEntryProgress();
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const panelStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),

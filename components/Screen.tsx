@@ -13,6 +13,7 @@ interface ScreenProps {
   header?: ReactNode;
   /** Pinned under the content. In a `form`, it stays above the keyboard. */
   footer?: ReactNode;
+  hasFooterDivider?: boolean;
   /**
    * `scroll` pads and scrolls the children. `form` also keeps the focused input above the
    * keyboard. `list` leaves scrolling and padding to a virtualized list (see `LIST_CONTENT_STYLE`).
@@ -34,6 +35,7 @@ export function Screen({
   children,
   header,
   footer,
+  hasFooterDivider = true,
   layout = 'scroll',
   safeEdges = ['bottom'],
   scrollRef,
@@ -55,7 +57,7 @@ export function Screen({
   const footerBar = footer ? (
     <View
       style={[
-        styles.footer,
+        hasFooterDivider && styles.dividedFooter,
         {
           backgroundColor: colors.background,
           borderColor: colors.border,
@@ -118,6 +120,6 @@ const styles = StyleSheet.create({
     paddingTop: 4,
   },
   list: { ...CONTENT_COLUMN_STYLE, flex: 1 },
-  footer: { paddingTop: GAP, borderTopWidth: StyleSheet.hairlineWidth },
+  dividedFooter: { paddingTop: GAP, borderTopWidth: StyleSheet.hairlineWidth },
   footerContent: { ...CONTENT_COLUMN_STYLE, gap: GAP, paddingHorizontal: SCREEN_PADDING },
 });

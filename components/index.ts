@@ -9,6 +9,7 @@ export { Chip } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
 export { Disclosure } from './Disclosure';
 export { EmptyState } from './EmptyState';
+export { FadeIn } from './FadeIn';
 export { Icon, IconTile } from './Icon';
 export { Input } from './Input';
 export { ListRow } from './ListRow';

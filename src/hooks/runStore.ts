@@ -17,6 +17,8 @@ export interface RunStore {
   run$: ObservableReadable<Run | undefined>;
   /** The draft found at launch, when it could not be resumed. */
   rejectedDraft$: ObservableReadable<RejectedDraft | undefined>;
+  /** Returns the unsaved run, or throws when there is none. */
+  requireRun(): Run;
   startRun(algorithmId: AlgorithmId, predecessor?: Predecessor): void;
   /** Answers the current step and advances, in one write. */
   answerAndAdvance(optionId: string): void;
@@ -24,6 +26,8 @@ export interface RunStore {
   goToStep(nodeId: string): void;
   goToNextStep(): void;
   goToPreviousStep(): void;
+  /** Puts a completed run back in progress, at its last step. */
+  reopenRun(): void;
   /** Forgets the run and any rejected draft: after Save, or after Delete all history. */
   discardRun(): void;
 }
@@ -65,6 +69,11 @@ export function createRunStore(
   return {
     run$,
     rejectedDraft$,
+    requireRun() {
+      const run = run$.peek();
+      if (!run) throw new Error('requireRun was called with no unsaved run');
+      return run;
+    },
     startRun: (algorithmId, predecessor) =>
       setRun(
         transitions.createRun(getById(content.algorithms, algorithmId), {
@@ -92,6 +101,10 @@ export function createRunStore(
     goToNextStep: () =>
       updateRun((algorithm, run) => transitions.goToNextStep(algorithm, run, getTimestamp())),
     goToPreviousStep: () => updateRun(transitions.goToPreviousStep),
+    reopenRun() {
+      const run = run$.peek();
+      if (run?.status === 'completed') setRun(transitions.goToStep(run, run.currentNodeId));
+    },
     discardRun: () => setRun(undefined),
   };
 }

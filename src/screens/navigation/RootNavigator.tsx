@@ -1,4 +1,4 @@
-import type { DefaultTheme} from '@react-navigation/native';
+import type { DefaultTheme } from '@react-navigation/native';
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FONT_FAMILIES, useActiveColorScheme, useColors } from '../../../components';

@@ -1,6 +1,6 @@
 import { getById } from '../content/getById';
 import type { Algorithm, StepNode, StepOption } from '../content/schemas/algorithmSchema';
-import type { StepAnswer } from './run';
+import type { Run, StepAnswer } from './run';
 
 export interface Step {
   node: StepNode;
@@ -20,4 +20,10 @@ export function listSteps(algorithm: Algorithm, path: readonly StepAnswer[]): St
     node = getById(algorithm.nodes, option?.nextNodeId ?? node.nextNodeId);
   }
   return steps;
+}
+
+export function getCurrentStep(steps: readonly Step[], { currentNodeId }: Run): Step {
+  const step = steps.find(({ node }) => node.id === currentNodeId);
+  if (!step) throw new Error(`currentNodeId "${currentNodeId}" is not a step of this run`);
+  return step;
 }

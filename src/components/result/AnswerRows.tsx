@@ -1,0 +1,46 @@
+import { Fragment, type ReactElement } from 'react';
+import { ListRow, RowGroup, YStack } from '../../../components';
+import type { StepCalculation } from '../../services/algorithm/run';
+import type { ResultStep } from '../../services/algorithm/runResult';
+import { MeasurementLine } from '../MeasurementLine';
+
+interface AnswerRowsProps {
+  steps: readonly ResultStep[];
+  calculations: readonly StepCalculation[];
+  onOpenStep?: (nodeId: string) => void;
+  onOpenCalculation?: (stepCalculation: StepCalculation) => void;
+}
+
+export function AnswerRows({
+  steps,
+  calculations,
+  onOpenStep,
+  onOpenCalculation,
+}: AnswerRowsProps): ReactElement {
+  return (
+    <RowGroup>
+      {steps.map((step) => {
+        const linked = calculations.find(({ nodeId }) => nodeId === step.nodeId);
+        return (
+          <Fragment key={step.nodeId}>
+            <ListRow
+              title={step.title}
+              value={step.answer?.label ?? 'Not assessed'}
+              valueColor={step.isAssessed ? 'text' : 'textMuted'}
+              titleColor="textMuted"
+              onPress={onOpenStep && (() => onOpenStep(step.nodeId))}
+            />
+            {linked && (
+              <YStack paddingHorizontal={12} paddingBottom={12}>
+                <MeasurementLine
+                  calculation={linked.calculation}
+                  onPress={onOpenCalculation && (() => onOpenCalculation(linked))}
+                />
+              </YStack>
+            )}
+          </Fragment>
+        );
+      })}
+    </RowGroup>
+  );
+}

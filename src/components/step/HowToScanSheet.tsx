@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Card, Sheet, Text } from '../../../components';
+import type { StepNode } from '../../services/content/schemas/algorithmSchema';
+import { ProbePosition } from '../positions/ProbePosition';
+import { TermChips } from '../TermChips';
+
+interface HowToScanSheetProps {
+  node: StepNode;
+  onClose: () => void;
+}
+
+/** The probe position, the hint and the glossary terms of a step. */
+export function HowToScanSheet({ node, onClose }: HowToScanSheetProps): ReactElement {
+  const optionTexts = node.options.flatMap(({ label, description }) => [label, description]);
+  return (
+    <Sheet isOpen title="How to scan" onClose={onClose}>
+      {node.ultrasoundViewId && <ProbePosition ultrasoundViewId={node.ultrasoundViewId} />}
+      <Card padding={16}>
+        <Text>{node.hint}</Text>
+      </Card>
+      <TermChips texts={[node.title, node.prompt, node.hint, ...optionTexts]} />
+    </Sheet>
+  );
+}

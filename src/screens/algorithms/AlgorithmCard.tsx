@@ -1,0 +1,64 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactElement } from 'react';
+import {
+  Card,
+  Icon,
+  ScanTheme,
+  Text,
+  Touchable,
+  useLayoutScale,
+  XStack,
+  YStack,
+} from '../../../components';
+import { Illustration } from '../../components/illustrations/Illustration';
+import type { Algorithm } from '../../services/content/schemas/algorithmSchema';
+
+interface AlgorithmCardProps {
+  algorithm: Algorithm;
+  onPress: () => void;
+}
+
+export function AlgorithmCard({ algorithm, onPress }: AlgorithmCardProps): ReactElement {
+  const { isStacked } = useLayoutScale();
+  return (
+    <Touchable aria-label={`Start ${algorithm.name}: ${algorithm.summary}`} onPress={onPress}>
+      <ScanTheme>
+        <Card backgroundColor="$scanBackground" minHeight={172} padding={18}>
+          {!isStacked && (
+            <YStack
+              aria-hidden
+              position="absolute"
+              top={6}
+              bottom={6}
+              right={-12}
+              width="62%"
+              maxWidth={260}
+            >
+              <Illustration illustrationId={algorithm.illustrationId} />
+            </YStack>
+          )}
+          <YStack flexGrow={1} gap={4} width={isStacked ? '100%' : '50%'} alignItems="flex-start">
+            <Text variant="title">{algorithm.name}</Text>
+            <Text variant="secondary" color="textMuted" flexGrow={1}>
+              {algorithm.summary}
+            </Text>
+            <XStack
+              marginTop={10}
+              paddingHorizontal={14}
+              paddingVertical={8}
+              gap={6}
+              alignItems="center"
+              borderRadius={99}
+              backgroundColor="$accent"
+            >
+              <Text weight="semibold" color="onAccent">
+                Start
+              </Text>
+              <Icon icon={ArrowRight} size={18} color="onAccent" />
+            </XStack>
+          </YStack>
+        </Card>
+      </ScanTheme>
+    </Touchable>
+  );
+}

@@ -1,0 +1,46 @@
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import { useState, type ReactElement } from 'react';
+import { Chip, ScanTheme, Sheet, XStack } from '../../../components';
+import { IllustrationCard } from '../../components/illustrations/IllustrationCard';
+import { IllustrationComparison } from '../../components/illustrations/IllustrationComparison';
+import { HowToScanSheet } from '../../components/step/HowToScanSheet';
+import type { Step } from '../../services/algorithm/listSteps';
+
+/** The moving illustration of a step, with its "How to scan" and "Compare" sheets. */
+export function StepScan({ step: { node, option } }: { step: Step }): ReactElement | null {
+  const [openSheet, setOpenSheet] = useState<'howToScan' | 'compare'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const illustrationId = option?.illustrationId ?? node.illustrationId;
+  if (!illustrationId) return null;
+
+  const comparisonItems = node.options.flatMap(({ illustrationId, label }) =>
+    illustrationId ? [{ illustrationId, label }] : [],
+  );
+  return (
+    <>
+      <IllustrationCard illustrationId={illustrationId} isFlexible>
+        <ScanTheme>
+          <XStack justifyContent="space-between">
+            <Chip
+              label="How to scan"
+              icon={Crosshair}
+              maxScale={1.1}
+              onPress={() => setOpenSheet('howToScan')}
+            />
+            <Chip
+              label="Compare"
+              icon={Columns2}
+              maxScale={1.1}
+              onPress={() => setOpenSheet('compare')}
+            />
+          </XStack>
+        </ScanTheme>
+      </IllustrationCard>
+      {openSheet === 'howToScan' && <HowToScanSheet node={node} onClose={closeSheet} />}
+      <Sheet isOpen={openSheet === 'compare'} title={node.title} onClose={closeSheet}>
+        <IllustrationComparison items={comparisonItems} />
+      </Sheet>
+    </>
+  );
+}
