@@ -15,7 +15,7 @@ const ICON_BARREL = {
   message: 'Import lucide-react-native/icons/<name>: the barrel adds 2 MB of bytecode.',
 };
 const TAMAGUI = {
-  group: ['tamagui', '@tamagui/*'],
+  group: ['@tamagui/*'],
   message: 'Use the design system in components/.',
 };
 const UI_LIBRARIES = {

@@ -1,4 +1,4 @@
-const ESM_PACKAGES = 'lucide-react-native|uuid|tamagui|@tamagui|react-error-boundary';
+const ESM_PACKAGES = 'lucide-react-native|uuid|@tamagui|react-error-boundary';
 
 /** Runs the `.test.tsx` files under the jest-expo preset of `platform`. */
 function createPlatformProject(platform) {

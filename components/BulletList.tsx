@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { XStack, YStack } from '@tamagui/stacks';
 import { Text } from './Text';
 import type { TextVariant } from './theme/typography';
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 
 /** Lays out `isFlexible` buttons side by side, and wraps them when their labels do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {

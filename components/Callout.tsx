@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { XStack, YStack } from '@tamagui/stacks';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONE_COLORS, type Tone } from './theme/colors';

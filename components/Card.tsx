@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
-import { styled, View, YStack } from 'tamagui';
+import { styled, View } from '@tamagui/core';
+import { YStack } from '@tamagui/stacks';
 
 /** A surface with a border. Add `padding` for free content; use `RowGroup` for rows. */
 export const Card = styled(YStack, {

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONE_COLORS, type Tone } from './theme/colors';

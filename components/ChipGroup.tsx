@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 import { Chip } from './Chip';
 
 interface ChipGroupProps {

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { YStack } from 'tamagui';
+import { YStack } from '@tamagui/stacks';
 import { IconTile } from './Icon';
 import { Text } from './Text';
 import type { Tone } from './theme/colors';

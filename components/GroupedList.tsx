@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { SectionList } from 'react-native';
-import { YStack } from 'tamagui';
+import { YStack } from '@tamagui/stacks';
 import { GroupedCell } from './Card';
 import { LIST_CONTENT_STYLE } from './Screen';
 import { SectionHeader } from './Section';

@@ -2,7 +2,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Input } from './Input';

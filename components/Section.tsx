@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { XStack, YStack } from '@tamagui/stacks';
 import { Text } from './Text';
 
 interface SectionHeaderProps {

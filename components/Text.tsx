@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as TamaguiText, type TextProps as TamaguiTextProps } from 'tamagui';
+import { Text as TamaguiText, type TextProps as TamaguiTextProps } from '@tamagui/core';
 import type { ColorName } from './theme/colors';
 import { useFontMetrics } from './theme/ThemeProvider';
 import { TEXT_VARIANTS, type FontWeight, type TextVariant } from './theme/typography';

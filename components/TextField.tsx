@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { XStack, YStack } from 'tamagui';
+import { XStack, YStack } from '@tamagui/stacks';
 import { Input } from './Input';
 import { Text } from './Text';
 import { CONTROL_RADIUS, MIN_TOUCH_SIZE } from './theme/metrics';

@@ -13,7 +13,7 @@ import {
 } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { SCREEN_PADDING } from './theme/metrics';

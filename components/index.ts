@@ -1,4 +1,4 @@
-export { XStack, YStack } from 'tamagui';
+export { XStack, YStack } from '@tamagui/stacks';
 export { BulletList } from './BulletList';
 export { Button, HeaderButton, IconButton } from './Button';
 export { ButtonRow } from './ButtonRow';

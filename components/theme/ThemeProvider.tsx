@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { TamaguiProvider, Theme } from 'tamagui';
+import { TamaguiProvider, Theme } from '@tamagui/core';
 import { COLORS, type Colors, type ColorScheme } from './colors';
 import { tamaguiConfig } from './tamaguiConfig';
 import { MAX_TEXT_SCALE, TEXT_VARIANTS, type TextVariant } from './typography';

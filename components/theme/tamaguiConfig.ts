@@ -1,4 +1,4 @@
-import { createFont, createTamagui, createTokens } from 'tamagui';
+import { createFont, createTamagui, createTokens } from '@tamagui/core';
 import { COLORS } from './colors';
 import { CARD_RADIUS, CONTROL_RADIUS, MIN_TOUCH_SIZE, SCREEN_PADDING } from './metrics';
 import { FONT_FAMILIES, TEXT_VARIANTS } from './typography';
@@ -25,6 +25,6 @@ export const tamaguiConfig = createTamagui({
 
 type AppConfig = typeof tamaguiConfig;
 
-declare module 'tamagui' {
+declare module '@tamagui/core' {
   interface TamaguiCustomConfig extends AppConfig {}
 }
