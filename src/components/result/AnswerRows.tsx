@@ -4,6 +4,11 @@ import type { StepCalculation } from '../../services/algorithm/run';
 import type { ResultStep } from '../../services/algorithm/runResult';
 import { MeasurementLine } from '../MeasurementLine';
 
+function describeAnswer({ answer, isAssessed }: ResultStep): string {
+  if (!answer) return 'Not assessed';
+  return isAssessed ? answer.summary : answer.label;
+}
+
 interface AnswerRowsProps {
   steps: readonly ResultStep[];
   calculations: readonly StepCalculation[];
@@ -25,7 +30,7 @@ export function AnswerRows({
           <Fragment key={step.nodeId}>
             <ListRow
               title={step.title}
-              value={step.answer?.label ?? 'Not assessed'}
+              value={describeAnswer(step)}
               valueColor={step.isAssessed ? 'text' : 'textMuted'}
               titleColor="textMuted"
               onPress={onOpenStep && (() => onOpenStep(step.nodeId))}

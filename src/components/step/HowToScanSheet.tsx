@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Card, Sheet, Text } from '../../../components';
 import type { StepNode } from '../../services/content/schemas/algorithmSchema';
 import { ProbePosition } from '../positions/ProbePosition';
+import { SourceLinks } from '../SourceLinks';
 import { TermChips } from '../TermChips';
 
 interface HowToScanSheetProps {
@@ -19,6 +20,7 @@ export function HowToScanSheet({ node, onClose }: HowToScanSheetProps): ReactEle
         <Text>{node.hint}</Text>
       </Card>
       <TermChips texts={[node.title, node.prompt, node.hint, ...optionTexts]} />
+      <SourceLinks sourceIds={node.sourceIds} />
     </Sheet>
   );
 }

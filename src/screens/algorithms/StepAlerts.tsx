@@ -51,7 +51,6 @@ export function StepAlerts({ algorithm, path, isLocked }: StepAlertsProps): Reac
   }
 
   function openResult(): void {
-    if (isLocked) return;
     setAcknowledgedIds(alertIds);
     navigation.navigate('Result');
   }
@@ -83,8 +82,19 @@ export function StepAlerts({ algorithm, path, isLocked }: StepAlertsProps): Reac
         onClose={acknowledgeAlerts}
         footer={
           <ButtonRow>
-            <Button label="See result" variant="secondary" isFlexible onPress={openResult} />
-            <Button label="Continue scan" isFlexible onPress={acknowledgeAlerts} />
+            <Button
+              label="See result"
+              variant="secondary"
+              isFlexible
+              isDisabled={isLocked}
+              onPress={openResult}
+            />
+            <Button
+              label="Continue scan"
+              isFlexible
+              isDisabled={isLocked}
+              onPress={acknowledgeAlerts}
+            />
           </ButtonRow>
         }
       />

@@ -1,4 +1,4 @@
-import { runAlgorithmsTour } from './algorithmsTour';
+import { runDyspneaTour, runMixedShockTour, runShockTour } from './algorithmsTour';
 import { runCalculatorsTour } from './calculatorsTour';
 import { runHistoryTour } from './historyTour';
 import { runIllustrationsTour } from './illustrationsTour';
@@ -9,7 +9,9 @@ import { runStartupTour } from './startupTour';
 
 export const TOURS = {
   startup: runStartupTour,
-  algorithms: runAlgorithmsTour,
+  shock: runShockTour,
+  'mixed-shock': runMixedShockTour,
+  dyspnea: runDyspneaTour,
   calculators: runCalculatorsTour,
   history: runHistoryTour,
   settings: runSettingsTour,
