@@ -6,23 +6,18 @@ import { rawContent } from '../assets/content';
 import { App } from '../src/App';
 import type { AppServices } from '../src/services/device/appServices';
 import { ContactSheet } from './ContactSheet';
+import { INERT_DEVICE_SERVICES } from './inertDeviceServices';
 import { createLocalStorageAdapter } from './localStorageAdapter';
 import { applyScenario } from './scenarios';
 
-function doNothing(): void {}
-
 const previewServices: AppServices = {
+  ...INERT_DEVICE_SERVICES,
   historyStorage: createLocalStorageAdapter('history'),
   settingsStorage: createLocalStorageAdapter('settings'),
   rawContent,
   appVersion: appConfig.version,
   getCurrentTime: () => new Date(),
   createId: () => createUuidV7(),
-  haptics: { playSelection: doNothing, playAlert: doNothing },
-  keepAwake: { activate: doNothing, deactivate: doNothing },
-  hideSplashScreen: doNothing,
-  setSystemAppearance: doNothing,
-  moveAccessibilityFocus: doNothing,
 };
 
 const scenarioName = new URLSearchParams(location.search).get('scenario');

@@ -8,7 +8,7 @@ export interface MemoryStorage extends Storage {
 export function createMemoryStorage(entries: Record<string, string> = {}): MemoryStorage {
   const values = new Map(Object.entries(entries));
 
-  function assertWritable(operation: string) {
+  function assertWritable(operation: string): void {
     if (storage.isWriteFailing) throw new Error(`Injected write failure in ${operation}`);
   }
 

@@ -6,7 +6,11 @@ import { readDraft, writeDraft } from './draft';
 import { answerStep, createRun } from './runTransitions';
 
 const shock = getById(content.algorithms, 'shock');
-const identity = { id: 'run', contentVersion: content.manifest.version, startedAt: '2027-01-10T03:12:00.000Z' };
+const identity = {
+  id: 'run',
+  contentVersion: content.manifest.version,
+  startedAt: '2027-01-10T03:12:00.000Z',
+};
 const run = answerStep(shock, createRun(shock, identity), 'ivc', 'plethoric');
 
 function storeDraft(overrides = {}) {
@@ -32,7 +36,10 @@ test('a draft whose run was saved is not resumed', () => {
 });
 
 test('a draft from another content version is outdated', () => {
-  expect(readDraft(storeDraft({ contentVersion: '0.9.0' }), content)).toEqual({ status: 'outdated', contentVersion: '0.9.0' });
+  expect(readDraft(storeDraft({ contentVersion: '0.9.0' }), content)).toEqual({
+    status: 'outdated',
+    contentVersion: '0.9.0',
+  });
 });
 
 test.each([
@@ -43,5 +50,7 @@ test.each([
 });
 
 test('malformed JSON is unreadable', () => {
-  expect(readDraft(createMemoryStorage({ draft: '{"run":' }), content)).toEqual({ status: 'unreadable' });
+  expect(readDraft(createMemoryStorage({ draft: '{"run":' }), content)).toEqual({
+    status: 'unreadable',
+  });
 });

@@ -4,7 +4,14 @@ import { content } from '../../../test/shippedContent';
 import { getById } from '../content/getById';
 import { evaluateRun } from './evaluateRun';
 import { getCurrentStep, listSteps } from './listSteps';
-import { answerStep, createRun, goToNextStep, goToPreviousStep, goToStep, linkCalculation } from './runTransitions';
+import {
+  answerStep,
+  createRun,
+  goToNextStep,
+  goToPreviousStep,
+  goToStep,
+  linkCalculation,
+} from './runTransitions';
 
 const TIMESTAMP = '2027-01-10T03:12:00.000Z';
 const IDENTITY = { id: 'run', contentVersion: '1.0.0', startedAt: TIMESTAMP };
@@ -23,12 +30,22 @@ function getAnswers(run) {
 }
 
 function buildMeasurement(nodeId: string, calculatorId: string, bandId: string) {
-  return { id: bandId, nodeId, createdAt: TIMESTAMP, calculation: buildCalculation({ calculatorId, bandId }) };
+  return {
+    id: bandId,
+    nodeId,
+    createdAt: TIMESTAMP,
+    calculation: buildCalculation({ calculatorId, bandId }),
+  };
 }
 
 describe('answerStep', () => {
   test('a changed answer drops only the follow-up that no longer applies', () => {
-    const run = buildRun({ ivc: 'collapsing', lvot_vti: 'low', leg_raise: 'responsive', valves: 'absent' });
+    const run = buildRun({
+      ivc: 'collapsing',
+      lvot_vti: 'low',
+      leg_raise: 'responsive',
+      valves: 'absent',
+    });
     expect(getAnswers(answerStep(shock, run, 'lvot_vti', 'preserved'))).toEqual({
       ivc: 'collapsing',
       lvot_vti: 'preserved',
@@ -38,7 +55,9 @@ describe('answerStep', () => {
 
   test('a follow-up shared by the old and the new answer is kept', () => {
     const run = buildRun({ lung_pattern: 'diffuse', pleural_line: 'smooth' }, dyspnea);
-    expect(getAnswers(answerStep(dyspnea, run, 'lung_pattern', 'patchy')).pleural_line).toBe('smooth');
+    expect(getAnswers(answerStep(dyspnea, run, 'lung_pattern', 'patchy')).pleural_line).toBe(
+      'smooth',
+    );
   });
 });
 
@@ -49,7 +68,10 @@ describe('goToNextStep', () => {
 
   test('the last step completes the run', () => {
     const run = goToStep(buildRun({ vasodilation: 'suspected' }), 'vasodilation');
-    expect(goToNextStep(shock, run, TIMESTAMP)).toMatchObject({ status: 'completed', completedAt: TIMESTAMP });
+    expect(goToNextStep(shock, run, TIMESTAMP)).toMatchObject({
+      status: 'completed',
+      completedAt: TIMESTAMP,
+    });
   });
 });
 
@@ -57,7 +79,9 @@ describe('linkCalculation', () => {
   const collapsingIvc = buildMeasurement('ivc', 'ivc', 'low_pressure');
 
   test('fills the answer that the band maps to', () => {
-    expect(getAnswers(linkCalculation(shock, buildRun({}), collapsingIvc))).toEqual({ ivc: 'collapsing' });
+    expect(getAnswers(linkCalculation(shock, buildRun({}), collapsingIvc))).toEqual({
+      ivc: 'collapsing',
+    });
   });
 
   test('another answer chosen by hand unlinks the calculation', () => {
@@ -77,7 +101,11 @@ describe('linkCalculation', () => {
   });
 
   test('an unmapped band stays attached through any answer', () => {
-    const run = linkCalculation(shock, buildRun({}), buildMeasurement('right_ventricle', 'rv_pressure', 'normal'));
+    const run = linkCalculation(
+      shock,
+      buildRun({}),
+      buildMeasurement('right_ventricle', 'rv_pressure', 'normal'),
+    );
     expect(run.path).toEqual([]);
     expect(answerStep(shock, run, 'right_ventricle', 'abnormal').calculations).toHaveLength(1);
   });
@@ -90,20 +118,27 @@ describe('linkCalculation', () => {
   });
 
   test('a follow-up that no longer applies loses its calculation', () => {
-    const run = linkCalculation(shock, buildRun({ lvot_vti: 'low' }), buildMeasurement('leg_raise', 'vti', 'responsive'));
+    const run = linkCalculation(
+      shock,
+      buildRun({ lvot_vti: 'low' }),
+      buildMeasurement('leg_raise', 'vti', 'responsive'),
+    );
     expect(answerStep(shock, run, 'lvot_vti', 'preserved').calculations).toEqual([]);
   });
 
   test('rejects a calculation from another calculator', () => {
-    expect(() => linkCalculation(shock, buildRun({}), buildMeasurement('ivc', 'vti', 'responsive'))).toThrow(
-      'Node "ivc" does not accept calculatorId "vti"',
-    );
+    expect(() =>
+      linkCalculation(shock, buildRun({}), buildMeasurement('ivc', 'vti', 'responsive')),
+    ).toThrow('Node "ivc" does not accept calculatorId "vti"');
   });
 });
 
 describe.each([shock, dyspnea])('random navigation in $id', (algorithm) => {
   const actionListArbitrary = fc.array(
-    fc.record({ type: fc.constantFrom('answer', 'answer', 'answer', 'back', 'next', 'jump'), index: fc.nat() }),
+    fc.record({
+      type: fc.constantFrom('answer', 'answer', 'answer', 'back', 'next', 'jump'),
+      index: fc.nat(),
+    }),
     { maxLength: 60, size: 'max' },
   );
   const PARAMETERS = { seed: 20270110, numRuns: 300 };
@@ -123,7 +158,9 @@ describe.each([shock, dyspnea])('random navigation in $id', (algorithm) => {
       fc.property(actionListArbitrary, (actions) => {
         const run = actions.reduce(applyAction, buildRun({}, algorithm));
         const directRun = buildRun(getAnswers(run), algorithm);
-        expect(evaluateRun(content, algorithm, run.path)).toEqual(evaluateRun(content, algorithm, directRun.path));
+        expect(evaluateRun(content, algorithm, run.path)).toEqual(
+          evaluateRun(content, algorithm, directRun.path),
+        );
       }),
       PARAMETERS,
     );
