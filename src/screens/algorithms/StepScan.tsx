@@ -21,7 +21,7 @@ export function StepScan({ step: { node, option } }: { step: Step }): ReactEleme
     <>
       <IllustrationCard illustrationId={illustrationId} isFlexible>
         <ScanTheme>
-          <XStack justifyContent="space-between">
+          <XStack justifyContent="space-between" paddingHorizontal={10} paddingTop={2}>
             <Chip
               label="How to scan"
               icon={Crosshair}
