@@ -3,15 +3,15 @@ import { useMemo, type ReactElement } from 'react';
 import { Button, EmptyState, useAnnouncement, YStack } from '../../../components';
 import { GroupedList, type GroupedListProps } from '../../../components/GroupedList';
 import { SearchField } from '../../../components/SearchField';
-import { useContent } from '../../hooks/appState';
 import { useSearchQuery } from '../../hooks/useSearchQuery';
-import type { Content } from '../../services/content/contentSchema';
+import type { SearchEntry } from '../../services/search/searchIndex';
+import { searchItems } from '../../services/search/searchItems';
 import { TabScreen } from '../TabScreen';
 
 interface SearchTabScreenProps<Item> extends GroupedListProps<Item> {
   title: string;
   searchLabel: string;
-  searchContent: (content: Content, query: string) => Item[];
+  searchIndex: readonly SearchEntry<Item>[];
   /** What to try when nothing matches. */
   noMatchHint: string;
 }
@@ -25,17 +25,16 @@ function formatMatchCount(matchCount: number): string {
 export function SearchTabScreen<Item extends { id: string }>({
   title,
   searchLabel,
-  searchContent,
+  searchIndex,
   noMatchHint,
   sections,
   renderRow,
   header,
 }: SearchTabScreenProps<Item>): ReactElement {
-  const content = useContent();
   const { text, query, changeText } = useSearchQuery();
   const matches = useMemo(
-    () => (query === '' ? undefined : searchContent(content, query)),
-    [content, query, searchContent],
+    () => (query === '' ? undefined : searchItems(searchIndex, query)),
+    [query, searchIndex],
   );
   useAnnouncement(matches && formatMatchCount(matches.length));
 

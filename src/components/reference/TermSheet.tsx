@@ -4,6 +4,7 @@ import { Button, RowGroup, Section, Sheet, Text, YStack } from '../../../compone
 import { useContent } from '../../hooks/appState';
 import { getById } from '../../services/content/getById';
 import type { GlossaryTerm } from '../../services/content/schemas/referenceCollections';
+import { IllustrationCard } from '../illustrations/IllustrationCard';
 import { SourceLinks } from '../SourceLinks';
 import { NormalValueRow } from './NormalValueRow';
 
@@ -39,6 +40,7 @@ export function TermSheet({ term, onClose, onOpenCalculator }: TermSheetProps): 
           </RowGroup>
         </Section>
       )}
+      {term.illustrationId ? <IllustrationCard illustrationId={term.illustrationId} /> : null}
       {calculator && onOpenCalculator && (
         <Button
           variant="tinted"

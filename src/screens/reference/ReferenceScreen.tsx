@@ -9,7 +9,7 @@ import { TermSheet } from '../../components/reference/TermSheet';
 import { useContent } from '../../hooks/appState';
 import type { GlossaryTerm } from '../../services/content/schemas/referenceCollections';
 import { groupTerms } from '../../services/reference/groupTerms';
-import { searchGlossary } from '../../services/search/searchContent';
+import { getGlossaryIndex } from '../../services/search/contentIndexes';
 import { TermRow } from './TermRow';
 
 function GlossaryHeader(): ReactElement {
@@ -39,11 +39,12 @@ function GlossaryHeader(): ReactElement {
 
 export function ReferenceScreen(): ReactElement {
   const navigation = useNavigation();
-  const { glossary } = useContent();
+  const content = useContent();
   const [openTerm, setOpenTerm] = useState<GlossaryTerm>();
   const sections = useMemo(
-    () => groupTerms(glossary).map(({ initial, terms }) => ({ title: initial, data: terms })),
-    [glossary],
+    () =>
+      groupTerms(content.glossary).map(({ initial, terms }) => ({ title: initial, data: terms })),
+    [content],
   );
   const showTerm = useCallback((term: GlossaryTerm) => {
     Keyboard.dismiss();
@@ -60,7 +61,7 @@ export function ReferenceScreen(): ReactElement {
       <SearchTabScreen
         title="Reference"
         searchLabel="Search the glossary"
-        searchContent={searchGlossary}
+        searchIndex={getGlossaryIndex(content)}
         noMatchHint="Check the spelling, or try an abbreviation or a shorter word."
         sections={sections}
         header={<GlossaryHeader />}

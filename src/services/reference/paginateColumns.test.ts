@@ -1,18 +1,21 @@
 import { paginateColumns } from './paginateColumns';
 
-const COLUMN_WIDTHS = [60, 60, 60, 60, 60];
+const COLUMNS = [...'abcde'].map((name) => ({ name, width: 60 }));
+
+function listPageNames(availableWidth) {
+  return paginateColumns(COLUMNS, availableWidth).map((page) =>
+    page.map(({ name }) => name).join(''),
+  );
+}
 
 test('keeps all columns on one page when they fit exactly', () => {
-  expect(paginateColumns(COLUMN_WIDTHS, 300)).toEqual([[0, 1, 2, 3, 4]]);
+  expect(listPageNames(300)).toEqual(['abcde']);
 });
 
 test('balances the pages when one column does not fit', () => {
-  expect(paginateColumns(COLUMN_WIDTHS, 299)).toEqual([
-    [0, 1, 2],
-    [3, 4],
-  ]);
+  expect(listPageNames(299)).toEqual(['abc', 'de']);
 });
 
 test('gives each column a page when none fits', () => {
-  expect(paginateColumns(COLUMN_WIDTHS, 50)).toEqual([[0], [1], [2], [3], [4]]);
+  expect(listPageNames(50)).toEqual(['a', 'b', 'c', 'd', 'e']);
 });

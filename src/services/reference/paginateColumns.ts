@@ -1,12 +1,11 @@
 /**
- * Splits table columns into the fewest pages of near-equal length that each fit `availableWidth`.
- * Returns the column indexes of each page. A column that is too wide gets a page to itself.
+ * Splits `columns` into the fewest pages of near-equal length that each fit `availableWidth`. When
+ * no such split exists, each column gets a page.
  */
-export function paginateColumns(
-  columnWidths: readonly number[],
+export function paginateColumns<Column extends { width: number }>(
+  columns: readonly Column[],
   availableWidth: number,
-): number[][] {
-  const columns = columnWidths.map((width, index) => ({ width, index }));
+): Column[][] {
   for (let pageCount = 1; pageCount < columns.length; pageCount++) {
     const pageLength = Math.ceil(columns.length / pageCount);
     const pages = Array.from({ length: pageCount }, (_value, pageIndex) =>
@@ -15,7 +14,7 @@ export function paginateColumns(
     const isFitting = pages.every(
       (page) => page.reduce((total, { width }) => total + width, 0) <= availableWidth,
     );
-    if (isFitting) return pages.map((page) => page.map(({ index }) => index));
+    if (isFitting) return pages;
   }
-  return columns.map(({ index }) => [index]);
+  return columns.map((column) => [column]);
 }

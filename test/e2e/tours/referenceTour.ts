@@ -1,7 +1,86 @@
-import { openApp } from '../support/actions';
+import type { Page } from '@playwright/test';
+import { goBack, openApp, openTab, pressButton } from '../support/actions';
 import type { Tour } from '../support/tour';
+
+type Capture = Parameters<Tour>[1];
+
+async function enterQuery(page: Page, query: string) {
+  await page.getByRole('searchbox').fill(query);
+}
+
+async function selectOption(page: Page, name: string | RegExp) {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+async function closeSheet(page: Page) {
+  await page.getByRole('button', { name: 'Close' }).last().click();
+}
+
+async function visitProfiles(page: Page, capture: Capture) {
+  await openTab(page, 'Profiles');
+  await capture('profiles');
+
+  await pressButton(page, 'Compare shock profiles');
+  await capture('comparison-shock');
+  await selectOption(page, 'Respiratory');
+  await capture('comparison-respiratory');
+  await page.getByRole('radio').last().click();
+  await capture('comparison-last-page');
+  await goBack(page);
+
+  await pressButton(page, /^Right ventricular failure/);
+  await capture('profile');
+  await pressButton(page, 'Define TAPSE');
+  await capture('profile-term');
+  await closeSheet(page);
+  await goBack(page);
+
+  await enterQuery(page, 'b lines');
+  await capture('profiles-search');
+  await enterQuery(page, 'asthma');
+  await pressButton(page, /^COPD or asthma/);
+  await capture('profile-normal-scan');
+  await goBack(page);
+  await enterQuery(page, 'appendicitis');
+  await capture('profiles-no-match');
+}
+
+async function visitGlossary(page: Page, capture: Capture) {
+  await openTab(page, 'Reference');
+  await capture('glossary');
+  await enterQuery(page, 'e prime');
+  await capture('glossary-search');
+  await pressButton(page, /^E′ Peak/);
+  await capture('term-measurement');
+  await closeSheet(page);
+
+  await enterQuery(page, 'lung point');
+  await pressButton(page, /^Lung point/);
+  await capture('term-sign');
+  await pressButton(page, /^Source: /);
+  await capture('citation');
+  await closeSheet(page);
+  await closeSheet(page);
+
+  await enterQuery(page, 'appendicitis');
+  await capture('glossary-no-match');
+  await pressButton(page, 'Clear search');
+}
+
+async function visitTables(page: Page, capture: Capture) {
+  await pressButton(page, /^Normal values/);
+  for (const tableName of ['LV systolic', 'Cardiac output', 'LV diastolic', 'Right heart', 'IVC']) {
+    await selectOption(page, tableName);
+    await capture(`normal-values-${tableName.toLowerCase().replace(' ', '-')}`);
+  }
+  await goBack(page);
+  await pressButton(page, /^Sources/);
+  await capture('sources');
+}
 
 export const runReferenceTour: Tour = async (page, capture) => {
   await openApp(page);
-  await capture('home');
+  await visitProfiles(page, capture);
+  await visitGlossary(page, capture);
+  await visitTables(page, capture);
 };

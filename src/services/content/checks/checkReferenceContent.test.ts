@@ -30,3 +30,9 @@ test('rejects a comparison row with a missing cell', () => {
     expect.stringContaining('do not match columns'),
   ]);
 });
+
+test('rejects a comparison that omits a profile of its group', () => {
+  expect(checkEdit((copy) => copy.profileComparisons[0].rows.shift())).toEqual([
+    'No row for profile "hypovolemia" in comparison "shock"',
+  ]);
+});

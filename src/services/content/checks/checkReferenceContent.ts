@@ -43,7 +43,21 @@ function checkNormalValues(content: Content): string[] {
   ];
 }
 
-function checkComparison({ id, columns, rows }: ProfileComparison): string[] {
+function checkComparedProfiles({ profiles, profileComparisons }: Content): string[] {
+  const rows = profileComparisons.flatMap(({ id, rows }) =>
+    rows.map(({ profileId }) => ({ id: profileId, group: id })),
+  );
+  const profileIds = rows.map((row) => row.id);
+  return [
+    ...checkUniqueIds(rows, 'profileComparisons'),
+    ...checkReferences(profileIds, profiles, 'profileId', 'profileComparisons'),
+    ...profiles
+      .filter(({ id, group }) => !rows.some((row) => row.id === id && row.group === group))
+      .map(({ id, group }) => `No row for profile "${id}" in comparison "${group}"`),
+  ];
+}
+
+function checkComparisonCells({ id, columns, rows }: ProfileComparison): string[] {
   return rows
     .filter(
       ({ cells, keyColumns }) =>
@@ -60,6 +74,7 @@ export function checkReferenceContent(content: Content): string[] {
     ...checkGlossary(content),
     ...checkNormalValues(content),
     ...checkUniqueIds(content.profileComparisons, 'profileComparisons'),
-    ...content.profileComparisons.flatMap(checkComparison),
+    ...checkComparedProfiles(content),
+    ...content.profileComparisons.flatMap(checkComparisonCells),
   ];
 }

@@ -1,10 +1,13 @@
 import fc from 'fast-check';
 import { content } from '../../../test/shippedContent';
-import { searchGlossary } from './searchContent';
+import { getGlossaryIndex, getProfileIndex } from './contentIndexes';
+import { searchItems } from './searchItems';
 
-const searchTermIds = (query) => searchGlossary(content, query).map((term) => term.id);
+const searchTermIds = (query) => searchItems(getGlossaryIndex(content), query).map(({ id }) => id);
+const searchProfileIds = (query) =>
+  searchItems(getProfileIndex(content), query).map(({ id }) => id);
 
-describe('searchGlossary', () => {
+describe('a glossary search', () => {
   test.each([
     ['tapse', 'tapse'],
     [' TAPSE ', 'tapse'],
@@ -63,5 +66,29 @@ describe('searchGlossary', () => {
       }),
       { seed: 1, numRuns: 200 },
     );
+  });
+});
+
+describe('a profile search', () => {
+  test.each([
+    ['oedema', 'cardiogenic_edema'],
+    ['hypovolaemia', 'hypovolemia'],
+    ['hypovolae', 'hypovolemia'],
+    ['haemorrhage', 'hypovolemia'],
+    ['PE', 'pulmonary_embolism'],
+    ['PTX', 'pneumothorax'],
+    ['septic', 'vasoplegia'],
+    ['LVOTO', 'lvot_obstruction'],
+    ['asthma', 'obstructive_airway_disease'],
+  ])('ranks the intended profile first for %j', (query, expectedId) => {
+    expect(searchProfileIds(query)[0]).toBe(expectedId);
+  });
+
+  test('finds a profile by a key finding', () => {
+    expect(searchProfileIds('plethoric IVC')).toContain('tamponade');
+  });
+
+  test.each(['(', '*', '\\'])('finds nothing for %j', (query) => {
+    expect(searchProfileIds(query)).toEqual([]);
   });
 });

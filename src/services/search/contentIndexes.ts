@@ -1,11 +1,7 @@
-import type { Content } from '../content/contentSchema';
-import type { Profile } from '../content/schemas/profileSchema';
-import type { GlossaryTerm } from '../content/schemas/referenceCollections';
 import { memoizeByContent } from './memoizeByContent';
 import { buildSearchIndex } from './searchIndex';
-import { searchItems } from './searchItems';
 
-const getGlossaryIndex = memoizeByContent((content) =>
+export const getGlossaryIndex = memoizeByContent((content) =>
   buildSearchIndex(
     content.glossary,
     ({ abbreviation, term, synonyms = [], definition }) => ({
@@ -18,7 +14,7 @@ const getGlossaryIndex = memoizeByContent((content) =>
   ),
 );
 
-const getProfileIndex = memoizeByContent((content) =>
+export const getProfileIndex = memoizeByContent((content) =>
   buildSearchIndex(
     content.profiles,
     ({ name, synonyms, signature, keyFindings, description }) => ({
@@ -30,11 +26,3 @@ const getProfileIndex = memoizeByContent((content) =>
     content.spellingVariants,
   ),
 );
-
-export function searchGlossary(content: Content, query: string): GlossaryTerm[] {
-  return searchItems(getGlossaryIndex(content), query);
-}
-
-export function searchProfiles(content: Content, query: string): Profile[] {
-  return searchItems(getProfileIndex(content), query);
-}
