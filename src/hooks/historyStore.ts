@@ -1,4 +1,5 @@
 import { event, type ObservableEvent } from '@legendapp/state';
+import { readDraft, writeDraft } from '../services/algorithm/draft';
 import type { Run } from '../services/algorithm/run';
 import type { RunResult } from '../services/algorithm/runResult';
 import type { Calculation } from '../services/calculators/calculation';
@@ -96,7 +97,11 @@ export function createHistoryStore(services: HistoryServices, content: Content):
     },
     deleteRecord(key) {
       cachedEntries.delete(key);
-      return changeRecords(() => storage.delete(key));
+      return changeRecords(() => {
+        // The leftover draft of a saved run would be offered for Resume once its record is gone.
+        if (readDraft(storage, content).status === 'none') writeDraft(storage, undefined);
+        storage.delete(key);
+      });
     },
     deleteAllRecords() {
       cachedEntries.clear();

@@ -12,7 +12,7 @@ export interface MeasurementComparison {
 interface CalculationComparison {
   id: string;
   calculatorName: string;
-  /** The result first. Inputs and secondary results follow only when both records hold it. */
+  /** The result first. Its interpretation and inputs follow only when both records hold it. */
   measurements: MeasurementComparison[];
 }
 
@@ -47,12 +47,13 @@ function getObservationId({ id, value }: Observation): string {
   return typeof value === 'string' ? id : `${id}/${value.unit}`;
 }
 
+function listDetails({ interpretation, secondaryResults, inputs }: Calculation): Observation[] {
+  const verdict = { id: 'interpretation', label: 'Interpretation', value: interpretation };
+  return [verdict, ...secondaryResults, ...inputs];
+}
+
 function compareDetails(earlier: Calculation, current: Calculation): MeasurementComparison[] {
-  return pairById(
-    [...earlier.secondaryResults, ...earlier.inputs],
-    [...current.secondaryResults, ...current.inputs],
-    getObservationId,
-  ).map((pair) => ({
+  return pairById(listDetails(earlier), listDetails(current), getObservationId).map((pair) => ({
     id: pair.id,
     label: pair.latest.label,
     earlierValue: pair.earlier?.value,

@@ -24,6 +24,14 @@ export function isSameDay(first: Date, second: Date): boolean {
   return first.toDateString() === second.toDateString();
 }
 
+/** Returns the start's date and time, then as much of the end's as differs. */
+export function formatTimeRange(start: string, end: string): string {
+  const startText = formatDateTime(start);
+  const endText = formatDateTime(end);
+  if (startText === endText) return startText;
+  return `${startText} – ${isSameDay(new Date(start), new Date(end)) ? formatTime(end) : endText}`;
+}
+
 /** Returns "Today", "Yesterday" or the date, by calendar day in the device time zone. */
 export function formatDay(timestamp: string, currentTime: Date): string {
   const date = new Date(timestamp);
