@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Predecessor } from '../../services/history/predecessor';
+import { Stack } from '../navigation/rootStack';
+import { CalculatorScreen } from './CalculatorScreen';
+import { StepCalculatorScreen } from './StepCalculatorScreen';
 
 export type CalculatorParamList = {
   Calculator: { calculatorId: string; overrideIds?: string[]; predecessor?: Predecessor };
@@ -7,5 +10,15 @@ export type CalculatorParamList = {
 };
 
 export function renderCalculatorRoutes(): ReactElement {
-  return <></>;
+  return (
+    <>
+      <Stack.Screen name="Calculator" component={CalculatorScreen} options={{ title: '' }} />
+      <Stack.Screen
+        name="StepCalculator"
+        component={StepCalculatorScreen}
+        // Full screen, so that scrolling cannot dismiss it in the middle of a timed leg raise.
+        options={{ title: '', presentation: 'fullScreenModal', headerBackVisible: false }}
+      />
+    </>
+  );
 }

@@ -21,5 +21,5 @@ test('a value beyond the track puts the marker at its end', () => {
 });
 
 test('a track that does not show the result is labeled', () => {
-  expect(buildResultGauge('cardiac_output', ['20', '20', '70'])?.label).toBe('LVOT VTI');
+  expect(buildResultGauge('cardiac_output', ['20', '20', '70'])?.label).toBe('LVOT VTI, cm');
 });

@@ -23,6 +23,8 @@ export function buildGauge(
   if (!method.gauge) return undefined;
   const { valueId, min, max } = method.gauge;
   const definition = getById(listValueDefinitions(calculator), valueId);
+  // Ticks are too close for a unit longer than "%". The result or the label carries it.
+  const tickDefinition = { ...definition, unit: definition.unit === '%' ? '%' : '' };
   const limits = listBandLimits(method.bands, valueId);
   const value = values?.[valueId];
 
@@ -37,7 +39,7 @@ export function buildGauge(
   }
 
   return {
-    label: valueId === method.result.id ? undefined : definition.label,
+    label: valueId === method.result.id ? undefined : `${definition.label}, ${definition.unit}`,
     segments: [min, ...limits].map((start, index) => {
       const end = limits[index] ?? max;
       const isActive = isInCurrentBand((start + end) / 2);
@@ -45,7 +47,7 @@ export function buildGauge(
     }),
     ticks: limits.map((limit) => ({
       position: getPosition(limit),
-      text: formatThreshold(definition, limit, diameterUnit),
+      text: formatThreshold(tickDefinition, limit, diameterUnit),
     })),
     markerPosition: value === undefined ? undefined : getPosition(value),
   };

@@ -37,24 +37,33 @@ export function formatThreshold(
   return formatValue({ value: threshold, unit, isDiameter }, diameterUnit);
 }
 
-/** Returns text such as "Collapsibility above 20%, at most 50% · Maximum diameter above 21 mm". */
-export function describeConditions(
+/** Returns the limits on one value, such as "above 20%, at most 50%". */
+export function describeLimits(
   calculator: Calculator,
   conditions: readonly Condition[],
   diameterUnit: DiameterUnit,
 ): string {
   const definitions = listValueDefinitions(calculator);
+  return conditions
+    .map(({ valueId, operator, threshold }) => {
+      const limit = formatThreshold(getById(definitions, valueId), threshold, diameterUnit);
+      return `${OPERATOR_TEXTS[operator]} ${limit}`;
+    })
+    .join(', ');
+}
+
+/** Returns text such as "Collapsibility at most 20% · Maximum diameter above 21 mm". */
+export function describeConditions(
+  calculator: Calculator,
+  conditions: readonly Condition[],
+  diameterUnit: DiameterUnit,
+): string {
   const valueIds = [...new Set(conditions.map(({ valueId }) => valueId))];
   return valueIds
     .map((valueId) => {
-      const definition = getById(definitions, valueId);
-      const limits = conditions
-        .filter((condition) => condition.valueId === valueId)
-        .map(
-          ({ operator, threshold }) =>
-            `${OPERATOR_TEXTS[operator]} ${formatThreshold(definition, threshold, diameterUnit)}`,
-        );
-      return `${definition.label} ${limits.join(', ')}`;
+      const { label } = getById(listValueDefinitions(calculator), valueId);
+      const limits = conditions.filter((condition) => condition.valueId === valueId);
+      return `${label} ${describeLimits(calculator, limits, diameterUnit)}`;
     })
     .join(' · ');
 }

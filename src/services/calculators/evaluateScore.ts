@@ -47,7 +47,7 @@ export function getPoints(criterion: TamponadeCriterion): Quantity {
 }
 
 /** Returns the verdict of the ticked override with the highest priority. */
-export function findOverrideVerdict(
+function findOverrideVerdict(
   calculator: ScoreCalculator,
   tickedIds: readonly string[],
 ): Verdict | undefined {

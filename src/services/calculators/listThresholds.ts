@@ -1,4 +1,10 @@
-import type { Band, Calculator, Method, Verdict } from '../content/schemas/calculatorSchema';
+import type {
+  Band,
+  Calculator,
+  Method,
+  ScoreCalculator,
+  Verdict,
+} from '../content/schemas/calculatorSchema';
 import { describeConditions } from './describeConditions';
 import type { DiameterUnit } from './quantity';
 
@@ -16,11 +22,11 @@ export interface ThresholdTable {
   thresholds: Threshold[];
 }
 
-export function describeThreshold(verdict: Verdict, rule: string): Threshold {
+function describeThreshold(verdict: Verdict, rule: string): Threshold {
   return { rule, outcome: verdict.interpretation, sourceIds: verdict.sourceIds, verdict };
 }
 
-export function describeBands(
+function describeBands(
   calculator: Calculator,
   bands: readonly Band[],
   diameterUnit: DiameterUnit,
@@ -57,17 +63,25 @@ export function listMethodThresholds(
   ];
 }
 
+/** While an override applies, the bands do not, and are omitted so that none can be acted on. */
+export function listScoreThresholds(
+  calculator: ScoreCalculator,
+  isOverridden: boolean,
+  diameterUnit: DiameterUnit,
+): ThresholdTable[] {
+  const thresholds = [
+    ...calculator.overrideVerdicts.map((verdict) => describeThreshold(verdict, verdict.rule)),
+    ...(isOverridden ? [] : describeBands(calculator, calculator.bands, diameterUnit)),
+  ];
+  return [{ title: 'Thresholds', thresholds }];
+}
+
 /** Returns every threshold of `calculator` as text, for all of its modes. */
 export function listThresholds(
   calculator: Calculator,
   diameterUnit: DiameterUnit,
 ): ThresholdTable[] {
-  if (calculator.kind === 'measurement') {
-    return listMethodThresholds(calculator, calculator.methods, diameterUnit);
-  }
-  const thresholds = [
-    ...calculator.overrideVerdicts.map((verdict) => describeThreshold(verdict, verdict.rule)),
-    ...describeBands(calculator, calculator.bands, diameterUnit),
-  ];
-  return [{ title: 'Thresholds', thresholds }];
+  return calculator.kind === 'score'
+    ? listScoreThresholds(calculator, false, diameterUnit)
+    : listMethodThresholds(calculator, calculator.methods, diameterUnit);
 }

@@ -39,6 +39,10 @@ export function setEntryText(
   };
 }
 
+export function isFieldEmpty(form: MeasurementForm, fieldId: string): boolean {
+  return (form.textsByFieldId[fieldId] ?? []).every((text) => text === '');
+}
+
 export function findMode(
   calculator: MeasurementCalculator,
   modeId: string | undefined,

@@ -1,0 +1,26 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { useMeasurementForm } from '../../../hooks/useMeasurementForm';
+import type {
+  LegRaiseGuide,
+  MeasurementCalculator,
+} from '../../../services/content/schemas/calculatorSchema';
+import { LegRaiseView } from '../legRaise/LegRaiseView';
+import type { ResultHandling } from '../resultHandling';
+import { MeasurementFormView } from './MeasurementFormView';
+
+interface MeasurementViewProps {
+  calculator: MeasurementCalculator;
+  handling: ResultHandling;
+}
+
+/** Holds the form, which the plain layout and the guided leg raise share. */
+export function MeasurementView({ calculator, handling }: MeasurementViewProps): ReactElement {
+  const state = useMeasurementForm(calculator);
+  const [openGuide, setOpenGuide] = useState<LegRaiseGuide>();
+  const closeGuide = useCallback(() => setOpenGuide(undefined), []);
+  return openGuide ? (
+    <LegRaiseView guide={openGuide} state={state} handling={handling} onExit={closeGuide} />
+  ) : (
+    <MeasurementFormView state={state} handling={handling} onOpenGuide={setOpenGuide} />
+  );
+}
