@@ -6,9 +6,14 @@ import type { Source } from '../../services/content/schemas/sourceSchema';
 export function Citation({ source }: { source: Source }): ReactElement {
   return (
     <YStack gap={8}>
-      <Text>{source.usage}</Text>
-      <Text variant="secondary" color="textMuted" userSelect="text">
+      <Text variant="secondary" userSelect="text">
         {source.doi ? `${source.citation}\ndoi:${source.doi}` : source.citation}
+      </Text>
+      <Text variant="secondary" color="textMuted">
+        <Text variant="secondary" weight="semibold" color="textMuted">
+          {'In this app: '}
+        </Text>
+        {source.usage}
       </Text>
     </YStack>
   );

@@ -12,6 +12,8 @@ interface SearchTabScreenProps<Item> extends GroupedListProps<Item> {
   title: string;
   searchLabel: string;
   searchIndex: readonly SearchEntry<Item>[];
+  /** Replaces `renderRow` while there is a query. */
+  renderMatch?: (item: Item) => ReactElement;
   /** What to try when nothing matches. */
   noMatchHint: string;
 }
@@ -29,6 +31,7 @@ export function SearchTabScreen<Item extends { id: string }>({
   noMatchHint,
   sections,
   renderRow,
+  renderMatch = renderRow,
   header,
 }: SearchTabScreenProps<Item>): ReactElement {
   const { text, query, changeText } = useSearchQuery();
@@ -63,7 +66,7 @@ export function SearchTabScreen<Item extends { id: string }>({
       }
     >
       {/* The key resets the scroll position, so that the best match is in view. */}
-      <GroupedList key={query} renderRow={renderRow} {...getListProps()} />
+      <GroupedList key={query} renderRow={matches ? renderMatch : renderRow} {...getListProps()} />
     </TabScreen>
   );
 }

@@ -20,8 +20,22 @@ export function TermSheet({ term, onClose, onOpenCalculator }: TermSheetProps): 
   const allNormalValues = content.normalValues.flatMap((table) => table.values);
   const normalValues = term.normalValueIds?.map((id) => getById(allNormalValues, id));
   const calculator = content.calculators.find(({ id }) => id === term.calculatorId);
+  const calculatorButton = calculator && onOpenCalculator && (
+    <Button
+      variant="tinted"
+      icon={CalculatorIcon}
+      label={calculator.name}
+      accessibilityLabel={`Open calculator: ${calculator.name}`}
+      onPress={() => onOpenCalculator(calculator.id)}
+    />
+  );
   return (
-    <Sheet isOpen title={term.abbreviation ?? term.term} onClose={onClose}>
+    <Sheet
+      isOpen
+      title={term.abbreviation ?? term.term}
+      onClose={onClose}
+      footer={calculatorButton}
+    >
       <YStack paddingHorizontal={4} gap={6}>
         {term.abbreviation ? (
           <Text weight="semibold" color="accent">
@@ -41,15 +55,6 @@ export function TermSheet({ term, onClose, onOpenCalculator }: TermSheetProps): 
         </Section>
       )}
       {term.illustrationId ? <IllustrationCard illustrationId={term.illustrationId} /> : null}
-      {calculator && onOpenCalculator && (
-        <Button
-          variant="tinted"
-          icon={CalculatorIcon}
-          label={calculator.name}
-          accessibilityLabel={`Open calculator: ${calculator.name}`}
-          onPress={() => onOpenCalculator(calculator.id)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -23,8 +23,8 @@ import { paginateColumns } from '../../services/reference/paginateColumns';
 import { ColumnMeasurer } from './ColumnMeasurer';
 import { CellText, ColumnHeading } from './ComparisonText';
 
-const ROW_PADDING = 8;
-const CELL_PADDING = 4;
+const ROW_PADDING = 9;
+const CELL_PADDING = 3;
 /** The screen padding, card border and row padding on both sides of the cells. */
 const TABLE_INSET = 2 * (SCREEN_PADDING + 1 + ROW_PADDING);
 

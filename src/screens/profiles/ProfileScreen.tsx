@@ -43,11 +43,11 @@ function BulletSection({
   );
 }
 
+/** Opened from a result, with `findingTags`, it leads with management. Otherwise with the scan. */
 export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): ReactElement {
   const { profileId, findingTags, resultCalculator } = route.params;
   const content = useContent();
   const profile = getById(content.profiles, profileId);
-  const isOpenedFromResult = findingTags !== undefined;
   const [isTitleHidden, setIsTitleHidden] = useState(false);
   useLayoutEffect(() => {
     navigation.setOptions({ title: profile.name, headerTitle: isTitleHidden ? profile.name : '' });
@@ -80,10 +80,10 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
             {profile.name}
           </Text>
         </YStack>
-        {!isOpenedFromResult && <ProfileOverview profile={profile} />}
-        <ProfileManagement profile={profile} findingTags={findingTags ?? []} />
-        {isOpenedFromResult && <ProfileOverview profile={profile} />}
+        {findingTags && <ProfileManagement profile={profile} findingTags={findingTags} />}
+        <ProfileOverview profile={profile} />
         <BulletSection title="Key ultrasound findings" items={profile.keyFindings} />
+        {!findingTags && <ProfileManagement profile={profile} findingTags={[]} />}
         <BulletSection title="Pitfalls" items={profile.pitfalls} />
         {profile.calculatorIds.length > 0 && (
           <Section title="Calculators">

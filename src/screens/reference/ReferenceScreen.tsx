@@ -65,7 +65,8 @@ export function ReferenceScreen(): ReactElement {
         noMatchHint="Check the spelling, or try an abbreviation or a shorter word."
         sections={sections}
         header={<GlossaryHeader />}
-        renderRow={(term) => <TermRow term={term} onPress={showTerm} />}
+        renderRow={(term) => <TermRow term={term} isTruncated onPress={showTerm} />}
+        renderMatch={(term) => <TermRow term={term} onPress={showTerm} />}
       />
       {openTerm && (
         <TermSheet

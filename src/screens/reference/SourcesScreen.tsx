@@ -8,10 +8,8 @@ import type { Source } from '../../services/content/schemas/sourceSchema';
 
 function renderSource(source: Source): ReactElement {
   return (
-    <YStack padding={16} gap={2}>
-      <Text weight="semibold" color="accent">
-        {source.shortName}
-      </Text>
+    <YStack padding={16} gap={4}>
+      <Text weight="semibold">{source.shortName}</Text>
       <Citation source={source} />
     </YStack>
   );

@@ -6,10 +6,16 @@ import type { GlossaryTerm } from '../../services/content/schemas/referenceColle
 
 interface TermRowProps {
   term: GlossaryTerm;
+  /** Shows only the start of the definition. */
+  isTruncated?: boolean;
   onPress: (term: GlossaryTerm) => void;
 }
 
-export const TermRow = memo(function TermRow({ term, onPress }: TermRowProps): ReactElement {
+export const TermRow = memo(function TermRow({
+  term,
+  isTruncated = false,
+  onPress,
+}: TermRowProps): ReactElement {
   return (
     <Touchable onPress={() => onPress(term)} style={styles.row}>
       <YStack flex={1} gap={2}>
@@ -19,7 +25,7 @@ export const TermRow = memo(function TermRow({ term, onPress }: TermRowProps): R
             <Text weight="semibold" color="accent">{` (${term.abbreviation})`}</Text>
           ) : null}
         </Text>
-        <Text variant="secondary" color="textMuted" numberOfLines={3}>
+        <Text variant="secondary" color="textMuted" numberOfLines={isTruncated ? 2 : undefined}>
           {term.definition}
         </Text>
       </YStack>

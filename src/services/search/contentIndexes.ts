@@ -20,8 +20,9 @@ export const getProfileIndex = memoizeByContent((content) =>
     ({ name, synonyms, signature, keyFindings, description }) => ({
       abbreviations: [],
       names: [name],
-      synonyms,
-      details: [signature, ...keyFindings, description],
+      // The signature weighs as a synonym, since other profiles mention its findings in passing.
+      synonyms: [...synonyms, signature],
+      details: [...keyFindings, description],
     }),
     content.spellingVariants,
   ),

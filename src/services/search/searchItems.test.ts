@@ -79,6 +79,7 @@ describe('a profile search', () => {
     ['PTX', 'pneumothorax'],
     ['septic', 'vasoplegia'],
     ['LVOTO', 'lvot_obstruction'],
+    ['b lines', 'cardiogenic_edema'],
     ['asthma', 'obstructive_airway_disease'],
   ])('ranks the intended profile first for %j', (query, expectedId) => {
     expect(searchProfileIds(query)[0]).toBe(expectedId);
