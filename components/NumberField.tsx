@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { Pressable, StyleSheet, type TextInput } from 'react-native';
-import { XStack } from 'tamagui';
+import { XStack } from '@tamagui/stacks';
 import { Input } from './Input';
 import { Text } from './Text';
 import { CONTROL_RADIUS } from './theme/metrics';
