@@ -11,14 +11,14 @@ interface InputProps extends ComponentProps<typeof TextInput> {
 /** A themed, unframed text input. The field around it draws the border and the focus ring. */
 export function Input({ variant = 'body', style, ...inputProps }: InputProps): ReactElement {
   const colors = useColors();
-  const { fontSize, maxFontSizeMultiplier } = useFontMetrics(variant);
+  const { fontSize, allowFontScaling } = useFontMetrics(variant);
   const fontFamily = FONT_FAMILIES[TEXT_VARIANTS[variant].weight];
   return (
     <TextInput
       keyboardAppearance={useActiveColorScheme()}
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.accent}
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      allowFontScaling={allowFontScaling}
       style={[
         {
           fontFamily,

@@ -46,6 +46,7 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { justifyContent: position, paddingTop: insets.top + 16 }]}
       >
         <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle]}>

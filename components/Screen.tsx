@@ -91,6 +91,7 @@ export function Screen({
       {layout === 'form' ? (
         <>
           <KeyboardAwareScrollView
+            keyboardDismissMode="interactive"
             bottomOffset={Math.max(footerHeight - bottomInset, 0) + 2 * GAP}
             {...scrollProps}
           >

@@ -30,7 +30,7 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
   if (!isReady) return null;
   return (
     <SafeAreaProvider>
-      <KeyboardProvider>
+      <KeyboardProvider preload={false}>
         <ThemeProvider colorScheme={colorScheme} textScale={textScale}>
           <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
           <ToastProvider>

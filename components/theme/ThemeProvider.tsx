@@ -23,10 +23,11 @@ export function ThemeProvider({
   textScale,
   children,
 }: ThemeProviderProps): ReactElement {
+  const combinedScale = Math.min(textScale * useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   return (
     <TamaguiProvider config={tamaguiConfig} defaultTheme={colorScheme}>
       <ColorSchemeContext value={colorScheme}>
-        <TextScaleContext value={textScale}>{children}</TextScaleContext>
+        <TextScaleContext value={combinedScale}>{children}</TextScaleContext>
       </ColorSchemeContext>
     </TamaguiProvider>
   );
@@ -52,18 +53,20 @@ export function useColors(): Colors {
 interface FontMetrics {
   fontSize: number;
   lineHeight: number;
-  maxFontSizeMultiplier: number;
+  allowFontScaling: false;
 }
 
-/** Returns the size of `variant` at the in-app scale, and how much more the system may scale it. */
+/**
+ * Returns the size of `variant` with the system and in-app scales applied. Native scaling is off
+ * because Android's `maxFontSizeMultiplier` limits the font size but not the line height.
+ */
 export function useFontMetrics(variant: TextVariant, maxScale = MAX_TEXT_SCALE): FontMetrics {
   const metrics = TEXT_VARIANTS[variant];
-  const scaleLimit = Math.min(metrics.maxScale, maxScale);
-  const scale = Math.min(useContext(TextScaleContext), scaleLimit);
+  const scale = Math.min(useContext(TextScaleContext), metrics.maxScale, maxScale);
   return {
     fontSize: metrics.size * scale,
     lineHeight: metrics.lineHeight * scale,
-    maxFontSizeMultiplier: scaleLimit / scale,
+    allowFontScaling: false,
   };
 }
 
@@ -75,7 +78,7 @@ interface LayoutScale {
 }
 
 export function useLayoutScale(): LayoutScale {
-  const { width, fontScale } = useWindowDimensions();
-  const scale = Math.min(fontScale * useContext(TextScaleContext), MAX_TEXT_SCALE);
+  const { width } = useWindowDimensions();
+  const scale = useContext(TextScaleContext);
   return { scale, isStacked: width / scale < STACKED_LAYOUT_WIDTH };
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { BulletList, Button, ButtonRow, Card, Text, YStack } from '../../../components';
 import { useContent } from '../../hooks/appState';
-import type { ResultProfile } from '../../services/algorithm/runResult';
+import type { ResultProfile, RunResult } from '../../services/algorithm/runResult';
 import { AdviceList } from '../AdviceList';
 import { FindingChips } from './FindingChips';
 import { ProfileHeading } from './ProfileHeading';
@@ -13,7 +13,7 @@ interface ProfileCardProps {
   isTied: boolean;
   /** Given for a likely profile. */
   rankLabel?: string;
-  findingTags: string[];
+  result: RunResult;
   hasLinks: boolean;
   onOpenStep?: (nodeId: string) => void;
 }
@@ -22,13 +22,25 @@ export function ProfileCard({
   profile,
   isTied,
   rankLabel,
-  findingTags,
+  result,
   hasLinks,
   onOpenStep,
 }: ProfileCardProps): ReactElement {
   const navigation = useNavigation();
   const { profileId, calculator } = profile;
   const isInContent = useContent().profiles.some(({ id }) => id === profileId);
+
+  function openProfile(): void {
+    const resultCalculator = [...result.likely, ...result.possible].find(
+      (entry) => entry.calculator,
+    )?.calculator;
+    navigation.navigate('Profile', {
+      profileId,
+      findingTags: result.findingTags,
+      resultCalculator,
+    });
+  }
+
   return (
     <Card padding={16} gap={14}>
       <ProfileHeading profile={profile} isTied={isTied} rankLabel={rankLabel} />
@@ -57,7 +69,7 @@ export function ProfileCard({
             accessibilityLabel={`Management of ${profile.name}`}
             variant={rankLabel ? 'tinted' : 'secondary'}
             isFlexible
-            onPress={() => navigation.navigate('Profile', { profileId, findingTags })}
+            onPress={openProfile}
           />
           {calculator && (
             <Button

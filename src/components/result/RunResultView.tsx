@@ -42,8 +42,8 @@ export function RunResultView({
   onOpenStep,
   onOpenCalculation,
 }: RunResultViewProps): ReactElement {
-  const { alerts, summary, likely, possible, notExcluded, findingTags } = result;
-  const cardProps = { findingTags, hasLinks, onOpenStep };
+  const { alerts, summary, likely, possible, notExcluded } = result;
+  const cardProps = { result, hasLinks, onOpenStep };
   const cautions = alerts.filter(({ severity }) => severity === 'caution');
   return (
     <>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Button, Screen, Sheet, useAnnouncement } from '../../../components';
-import { CalculationSummary } from '../../components/CalculationSummary';
+import { Button, Screen, useAnnouncement } from '../../../components';
+import { CalculationSheet } from '../../components/CalculationSheet';
 import { RunComparison } from '../../components/RepeatComparison';
 import { RunResultView } from '../../components/result/RunResultView';
 import { SaveRunSheet } from '../../components/SaveRunSheet';
@@ -70,13 +70,10 @@ export function ResultScreen({ navigation }: ScreenProps<'Result'>): ReactElemen
         onSaved={closeSavedRun}
       />
       {openCalculation && (
-        <Sheet
-          isOpen
-          title={openCalculation.calculatorName}
+        <CalculationSheet
+          calculation={openCalculation}
           onClose={() => setOpenCalculation(undefined)}
-        >
-          <CalculationSummary calculation={openCalculation} />
-        </Sheet>
+        />
       )}
     </Screen>
   );

@@ -126,6 +126,14 @@ describe('linkCalculation', () => {
     expect(answerStep(shock, run, 'lvot_vti', 'preserved').calculations).toEqual([]);
   });
 
+  test('keeps an answer that has the findings of the mapped option and more', () => {
+    const run = buildRun({ left_heart: 'valve_lesion' }, dyspnea);
+    const raised = buildMeasurement('left_heart', 'filling_pressure', 'raised');
+    expect(getAnswers(linkCalculation(dyspnea, run, raised))).toEqual({
+      left_heart: 'valve_lesion',
+    });
+  });
+
   test('rejects a calculation from another calculator', () => {
     expect(() =>
       linkCalculation(shock, buildRun({}), buildMeasurement('ivc', 'vti', 'responsive')),

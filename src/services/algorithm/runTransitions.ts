@@ -1,5 +1,5 @@
 import { getById } from '../content/getById';
-import type { Algorithm } from '../content/schemas/algorithmSchema';
+import type { Algorithm, StepNode } from '../content/schemas/algorithmSchema';
 import { listSteps } from './listSteps';
 import type { Run, StepAnswer, StepCalculation } from './run';
 
@@ -42,6 +42,23 @@ export function answerStep(algorithm: Algorithm, run: Run, nodeId: string, optio
 }
 
 /**
+ * Returns the option that `bandId` maps to. Returns `null` when there is none, or when the current
+ * answer has all of that option's findings and more: filling it would drop a finding.
+ */
+function selectFilledOptionId(node: StepNode, bandId: string, run: Run): string | null {
+  const optionId = node.calculator?.optionIdByBandId[bandId];
+  if (optionId === undefined) return null;
+  const filledTags = getById(node.options, optionId).findingTags;
+  const answer = run.path.find(({ nodeId }) => nodeId === node.id);
+  const currentTags = answer ? getById(node.options, answer.optionId).findingTags : [];
+  const isAnswerMoreSpecific =
+    filledTags.length > 0 &&
+    currentTags.length > filledTags.length &&
+    filledTags.every((tag) => currentTags.includes(tag));
+  return isAnswerMoreSpecific ? null : optionId;
+}
+
+/**
  * Links a calculation to its step in place of any earlier one, and fills the answer that its band
  * maps to. An answer that only the replaced calculation supported is removed.
  */
@@ -55,7 +72,7 @@ export function linkCalculation(
   if (node.kind === 'terminal' || node.calculator?.calculatorId !== calculation.calculatorId) {
     throw new Error(`Node "${nodeId}" does not accept calculatorId "${calculation.calculatorId}"`);
   }
-  const filledOptionId = node.calculator.optionIdByBandId[calculation.bandId] ?? null;
+  const filledOptionId = selectFilledOptionId(node, calculation.bandId, run);
   const replaced = run.calculations.find((linked) => linked.nodeId === nodeId);
   const otherCalculations = run.calculations.filter((linked) => linked !== replaced);
   const linkedRun = {
