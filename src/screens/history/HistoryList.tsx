@@ -4,7 +4,7 @@ import { GroupedCell, LIST_CONTENT_STYLE, SectionHeader, YStack } from '../../..
 import { useHistoryStore } from '../../hooks/appState';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { groupEntriesByDay, type DayGroup } from '../../services/history/groupEntriesByDay';
-import { selectKeyPages } from '../../services/history/recordKeys';
+import { PAGE_SIZE } from '../../services/history/recordKeys';
 import type { HistoryEntry } from '../../services/history/recordStorage';
 import { HistoryRow } from './HistoryRow';
 
@@ -40,19 +40,19 @@ function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
   );
 }
 
-interface HistoryListProps {
-  keys: readonly string[];
-  keyPrefix: string;
-}
-
-export function HistoryList({ keys, keyPrefix }: HistoryListProps): ReactElement {
+export function HistoryList({ keys }: { keys: readonly string[] }): ReactElement {
   const historyStore = useHistoryStore();
   const currentTime = useCurrentTime(DAY_TITLE_REFRESH_MS);
   const [pageCount, setPageCount] = useState(1);
   const items = useMemo(() => {
-    const entries = selectKeyPages(keys, keyPrefix, pageCount).map(historyStore.getEntry);
+    const entries = keys.slice(0, pageCount * PAGE_SIZE).map(historyStore.getEntry);
     return groupEntriesByDay(entries, currentTime).flatMap(listItems);
-  }, [historyStore, keys, keyPrefix, pageCount, currentTime]);
+  }, [historyStore, keys, pageCount, currentTime]);
+
+  // FlashList calls this again after each change of `data`, so the last page must change nothing.
+  function loadNextPage(): void {
+    if (items.length < keys.length) setPageCount(pageCount + 1);
+  }
 
   return (
     <FlashList
@@ -60,7 +60,7 @@ export function HistoryList({ keys, keyPrefix }: HistoryListProps): ReactElement
       renderItem={renderItem}
       keyExtractor={({ entry }) => entry.key}
       getItemType={({ dayTitle }) => (dayTitle === undefined ? 'row' : 'rowWithHeader')}
-      onEndReached={() => setPageCount((count) => count + 1)}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={0.5}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={LIST_CONTENT_STYLE}

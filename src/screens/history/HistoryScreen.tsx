@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Funnel from 'lucide-react-native/icons/funnel';
 import History from 'lucide-react-native/icons/history';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { Button, EmptyState } from '../../../components';
 import { TabScreen } from '../../components/TabScreen';
 import { useRecordKeys } from '../../hooks/useRecordKeys';
@@ -12,6 +12,10 @@ export function HistoryScreen(): ReactElement {
   const navigation = useNavigation();
   const keys = useRecordKeys();
   const [keyPrefix, setKeyPrefix] = useState(ALL_RECORDS_PREFIX);
+  const matchingKeys = useMemo(
+    () => keys.filter((key) => key.startsWith(keyPrefix)),
+    [keys, keyPrefix],
+  );
 
   if (keys.length === 0) {
     // The filters are hidden here, and a leftover one would hide the next saved record.
@@ -32,7 +36,7 @@ export function HistoryScreen(): ReactElement {
     );
   }
 
-  const hasMatch = keys.some((key) => key.startsWith(keyPrefix));
+  const hasMatch = matchingKeys.length > 0;
   return (
     <TabScreen
       title="History"
@@ -40,7 +44,7 @@ export function HistoryScreen(): ReactElement {
       header={<HistoryFilters keyPrefix={keyPrefix} onChange={setKeyPrefix} />}
     >
       {hasMatch ? (
-        <HistoryList key={keyPrefix} keys={keys} keyPrefix={keyPrefix} />
+        <HistoryList key={keyPrefix} keys={matchingKeys} />
       ) : (
         <EmptyState
           icon={Funnel}

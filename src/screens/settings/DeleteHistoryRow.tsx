@@ -15,7 +15,7 @@ export function DeleteHistoryRow(): ReactElement {
       runStore.discardRun();
       showToast({ kind: 'success', message: 'History deleted' });
     } else {
-      showToast({ kind: 'error', message: 'Could not finish deleting your history. Try again.' });
+      showToast({ kind: 'error', message: 'Could not delete everything. Try again.' });
     }
   }
 

@@ -9,7 +9,6 @@ import {
   useShowToast,
 } from '../../../components';
 import { useContent, useServices, useSettings, useSettingsStore } from '../../hooks/appState';
-import { formatDate } from '../../services/history/formatTime';
 import type { Settings } from '../../services/settings/settings';
 import type { ScreenProps } from '../navigation/rootStack';
 import { DeleteHistoryRow } from './DeleteHistoryRow';
@@ -68,11 +67,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       </Section>
       <Section title="About">
         <RowGroup>
-          <ListRow
-            title="Disclaimer"
-            value={settings.acceptedAt && `Accepted ${formatDate(settings.acceptedAt)}`}
-            onPress={() => navigation.navigate('Disclaimer')}
-          />
+          <ListRow title="Disclaimer" onPress={() => navigation.navigate('Disclaimer')} />
           <ListRow title="Privacy" onPress={() => navigation.navigate('Privacy')} />
           <ListRow title="Sources" onPress={() => navigation.navigate('Sources')} />
           <ListRow title="Licenses" onPress={() => navigation.navigate('Licenses')} />

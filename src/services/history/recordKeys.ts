@@ -41,13 +41,4 @@ export function listRecordKeys(storage: Storage): string[] {
 }
 
 /** How many records History reads when it opens, and each time that it is scrolled to the end. */
-const PAGE_SIZE = 30;
-
-/** Returns the first `pageCount` pages of the keys that start with `keyPrefix`. */
-export function selectKeyPages(
-  keys: readonly string[],
-  keyPrefix: string,
-  pageCount: number,
-): string[] {
-  return keys.filter((key) => key.startsWith(keyPrefix)).slice(0, pageCount * PAGE_SIZE);
-}
+export const PAGE_SIZE = 30;
