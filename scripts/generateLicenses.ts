@@ -12,6 +12,7 @@ const LICENSE_NAMES: Record<string, string> = {
   MIT: 'MIT License',
   'Apache-2.0': 'Apache License 2.0',
   'BSD-3-Clause': 'BSD 3-Clause License',
+  '0BSD': 'BSD Zero Clause License',
   ISC: 'ISC License',
   OpenSSL: 'OpenSSL License',
   'OFL-1.1': 'SIL Open Font License 1.1',
