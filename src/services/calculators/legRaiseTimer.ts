@@ -1,4 +1,5 @@
 import type { LegRaiseGuide } from '../content/schemas/calculatorSchema';
+import type { MeasurementResult } from './evaluateMeasurement';
 
 export interface LegRaiseTimer {
   phase: 'countdown' | 'measuring' | 'expired';
@@ -23,4 +24,22 @@ export function getLegRaiseTimer(
 /** Formats a duration as "1:05". */
 export function formatSeconds(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** Records when the second measurement was entered, with a caution if that was after the window. */
+export function addTiming(
+  result: MeasurementResult,
+  guide: LegRaiseGuide,
+  timer: LegRaiseTimer,
+): MeasurementResult {
+  const timing = `Entered ${formatSeconds(timer.elapsedSeconds)} after the legs were raised.`;
+  const cautions = timer.phase === 'expired' ? [guide.lateWarning] : [];
+  return {
+    ...result,
+    cautions: [...result.cautions, ...cautions],
+    calculation: {
+      ...result.calculation,
+      notes: [...result.calculation.notes, timing, ...cautions],
+    },
+  };
 }

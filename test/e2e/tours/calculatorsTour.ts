@@ -18,8 +18,9 @@ const visitVti: Tour = async (page, capture) => {
   await capture('vti-result');
   await pressButton(page, 'Add beat');
   await enterValues(page, { 'Baseline beat 2': '17.4', 'Post beat 2': '22' });
-  await pressButton(page, 'When this misleads');
   await capture('vti-beats');
+  await pressButton(page, 'When this misleads');
+  await capture('vti-help');
   await pressButton(page, 'Clear');
 };
 

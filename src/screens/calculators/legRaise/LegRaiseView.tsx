@@ -1,14 +1,18 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
+import { Button, Callout } from '../../../../components';
+import { useServices } from '../../../hooks/appState';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
-import { useLegRaiseTimer } from '../../../hooks/useLegRaiseTimer';
 import type { MeasurementFormState } from '../../../hooks/useMeasurementForm';
-import { isFieldEmpty } from '../../../services/calculators/measurementForm';
 import type { LegRaiseGuide } from '../../../services/content/schemas/calculatorSchema';
 import type { ResultHandling } from '../resultHandling';
 import { useHeaderAction } from '../useHeaderAction';
 import { BaselineStep } from './BaselineStep';
-import { PostStep } from './PostStep';
 import { RaiseStep } from './RaiseStep';
+import { TimedSteps } from './TimedSteps';
+
+type Stage = { name: 'baseline' } | { name: 'ready' } | { name: 'timed'; startedAt: Date };
 
 interface LegRaiseViewProps {
   guide: LegRaiseGuide;
@@ -19,46 +23,47 @@ interface LegRaiseViewProps {
 }
 
 export function LegRaiseView({ guide, state, handling, onExit }: LegRaiseViewProps): ReactElement {
-  const { form } = state;
-  const [step, setStep] = useState<'baseline' | 'raise' | 'post'>('baseline');
-  const isPostEntered = !isFieldEmpty(form, guide.postFieldId);
-  const { timer, startTimer, resetTimer } = useLegRaiseTimer(guide, isPostEntered);
+  const { getCurrentTime } = useServices();
+  const [stage, setStage] = useState<Stage>({ name: 'baseline' });
   useKeepAwake();
   useHeaderAction('Exit guide', onExit);
+  useAndroidBack(onExit);
 
-  function startTest(): void {
+  function startTimer(): void {
     // A value from before this leg raise must not become its result.
-    const textsByFieldId = { ...form.textsByFieldId, [guide.postFieldId]: [] };
-    state.replaceForm({ ...form, textsByFieldId });
-    startTimer();
+    const textsByFieldId = { ...state.form.textsByFieldId, [guide.postFieldId]: [] };
+    state.replaceForm({ ...state.form, textsByFieldId });
+    setStage({ name: 'timed', startedAt: getCurrentTime() });
   }
 
-  function restartTest(): void {
-    resetTimer();
-    setStep('baseline');
+  function showBaseline(): void {
+    setStage({ name: 'baseline' });
   }
 
-  if (step === 'baseline') {
-    return <BaselineStep guide={guide} state={state} onContinue={() => setStep('raise')} />;
+  switch (stage.name) {
+    case 'baseline':
+      return (
+        <BaselineStep guide={guide} state={state} onContinue={() => setStage({ name: 'ready' })} />
+      );
+    case 'ready':
+      return (
+        <RaiseStep
+          guide={guide}
+          banner={<Callout tone="warning" icon={TriangleAlert} message={guide.precaution} />}
+        >
+          <Button isFlexible variant="secondary" label="Back" onPress={showBaseline} />
+          <Button isFlexible label="Start timer" onPress={startTimer} />
+        </RaiseStep>
+      );
+    case 'timed':
+      return (
+        <TimedSteps
+          guide={guide}
+          startedAt={stage.startedAt}
+          state={state}
+          handling={handling}
+          onRestart={showBaseline}
+        />
+      );
   }
-  if (timer && (step === 'post' || timer.phase !== 'countdown')) {
-    return (
-      <PostStep
-        guide={guide}
-        timer={timer}
-        state={state}
-        handling={handling}
-        onRestart={restartTest}
-      />
-    );
-  }
-  return (
-    <RaiseStep
-      guide={guide}
-      timer={timer}
-      onBack={timer ? resetTimer : restartTest}
-      onStart={startTest}
-      onEnterEarly={() => setStep('post')}
-    />
-  );
 }

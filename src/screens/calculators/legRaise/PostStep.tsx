@@ -3,8 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Callout, Chip, Screen, Text } from '../../../../components';
 import type { MeasurementFormState } from '../../../hooks/useMeasurementForm';
-import { formatSeconds, type LegRaiseTimer } from '../../../services/calculators/legRaiseTimer';
-import { isFieldEmpty } from '../../../services/calculators/measurementForm';
+import { addTiming, type LegRaiseTimer } from '../../../services/calculators/legRaiseTimer';
 import { getById } from '../../../services/content/getById';
 import type { LegRaiseGuide } from '../../../services/content/schemas/calculatorSchema';
 import { BeatControls } from '../measurement/BeatControls';
@@ -18,6 +17,7 @@ import { TimerCard } from './TimerCard';
 interface PostStepProps {
   guide: LegRaiseGuide;
   timer: LegRaiseTimer;
+  isEntered: boolean;
   state: MeasurementFormState;
   handling: ResultHandling;
   onRestart: () => void;
@@ -26,26 +26,26 @@ interface PostStepProps {
 export function PostStep({
   guide,
   timer,
+  isEntered,
   state,
   handling,
   onRestart,
 }: PostStepProps): ReactElement {
   const field = getById(state.calculator.fields, guide.postFieldId);
-  const isLate = timer.phase === 'expired';
-  const timing = `Entered ${formatSeconds(timer.elapsedSeconds)} after the legs were raised.`;
-  const timingNote = isLate ? `${timing} ${guide.lateWarning}` : timing;
-  const timedHandling: ResultHandling = {
-    renderAction: (calculation) =>
-      handling.renderAction(
-        calculation && { ...calculation, notes: [...calculation.notes, timingNote] },
-      ),
-  };
+  const { evaluation } = state;
+  const timedEvaluation =
+    evaluation?.status === 'valid'
+      ? { ...evaluation, result: addTiming(evaluation.result, guide, timer) }
+      : evaluation;
+  const footer = (
+    <MeasurementFooter state={{ ...state, evaluation: timedEvaluation }} handling={handling} />
+  );
 
   return (
-    <Screen layout="form" footer={<MeasurementFooter state={state} handling={timedHandling} />}>
+    <Screen layout="form" footer={footer}>
       <GuideHeading stepIndex={2} />
-      <TimerCard guide={guide} timer={timer} isStopped={!isFieldEmpty(state.form, field.id)} />
-      {isLate ? (
+      <TimerCard guide={guide} timer={timer} isStopped={isEntered} />
+      {timer.phase === 'expired' ? (
         <Callout tone="warning" icon={TriangleAlert} message={guide.lateWarning} />
       ) : (
         <Text paddingHorizontal={4}>{guide.measureInstruction}</Text>
@@ -54,7 +54,7 @@ export function PostStep({
       <BeatControls state={state}>
         <Chip label="Restart test" icon={RotateCcw} onPress={onRestart} />
       </BeatControls>
-      <MeasurementResultView state={state} handling={handling} />
+      {isEntered && <MeasurementResultView state={state} handling={handling} />}
     </Screen>
   );
 }

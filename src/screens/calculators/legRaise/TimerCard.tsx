@@ -37,8 +37,8 @@ export function TimerCard({ guide, timer, isStopped = false }: TimerCardProps): 
           </Text>
           <Text variant="secondary" color="textMuted">
             {isCountdown
-              ? 'Time left until the cue'
-              : `Window: until ${formatSeconds(guide.windowSeconds)} after the raise`}
+              ? 'Time left'
+              : `Since the raise. Limit ${formatSeconds(guide.windowSeconds)}`}
           </Text>
         </YStack>
       </XStack>

@@ -64,9 +64,9 @@ export function MeasurementResultView({
       </Card>
       {result && (
         <>
-          {result.cautions.map((caution) => (
-            <Callout key={caution} tone="warning" icon={TriangleAlert} message={caution} />
-          ))}
+          {result.cautions.length > 0 && (
+            <Callout tone="warning" icon={TriangleAlert} message={result.cautions.join(' ')} />
+          )}
           <ObservationRows observations={result.calculation.secondaryResults} />
           {handling.renderComparison?.(result.calculation)}
         </>
