@@ -28,6 +28,7 @@ export function Text({
     <TamaguiText
       fontFamily={`$${weight}`}
       color={`$${color}`}
+      textAlign="left"
       style={isTabular ? TABULAR_STYLE : undefined}
       {...useFontMetrics(variant, maxScale)}
       {...textProps}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Card, Sheet, Text } from '../../../components';
+import { BulletList, Card, Sheet } from '../../../components';
 import type { StepNode } from '../../services/content/schemas/algorithmSchema';
 import { ProbePosition } from '../positions/ProbePosition';
 import { SourceLinks } from '../SourceLinks';
@@ -17,7 +17,7 @@ export function HowToScanSheet({ node, onClose }: HowToScanSheetProps): ReactEle
     <Sheet isOpen title="How to scan" onClose={onClose}>
       {node.ultrasoundViewId && <ProbePosition ultrasoundViewId={node.ultrasoundViewId} />}
       <Card padding={16}>
-        <Text>{node.hint}</Text>
+        <BulletList items={node.hint.split('\n')} />
       </Card>
       <TermChips texts={[node.title, node.prompt, node.hint, ...optionTexts]} />
       <SourceLinks sourceIds={node.sourceIds} />
