@@ -140,3 +140,8 @@ test('pneumonia does not hide a tamponade found later in the scan', () => {
   expect(listProfileIds(result.likely)).toEqual(['pneumonia', 'tamponade']);
   expect(result.alerts[0]).toMatchObject({ id: 'chamber_collapse', severity: 'critical' });
 });
+
+test('a consolidation supports embolism once the RV suggests it, since it may be an infarct', () => {
+  const result = evaluateDyspneaScan({ consolidation: 'present', right_ventricle: 'abnormal' });
+  expect(result.likely[0].findingsFor.map(({ tag }) => tag)).toContain('consolidation');
+});

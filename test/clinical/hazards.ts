@@ -39,7 +39,7 @@ const HAZARDS: Hazard[] = [
     isPresent: (answers) =>
       hasEffusion(answers) &&
       (answers.valves === 'present' || answers.left_heart === 'valve_lesion'),
-    pattern: /pericardiocentesis|drain now|the drainage/i,
+    pattern: /pericardiocentesis|drain now|drain in|the drainage/i,
   },
   {
     name: 'undrained pneumothorax or effusion',

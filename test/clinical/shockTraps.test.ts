@@ -83,6 +83,10 @@ describe('bleeding with tamponade', () => {
     expect(withheld).toMatch('need surgery');
   });
 
+  test('does not offer the score, which would answer "Drain now"', () => {
+    expect(result.likely.filter((profile) => profile.calculator)).toEqual([]);
+  });
+
   test('still advises blood', () => {
     expect(readManagement(result, 'hypovolemia').shown).toMatch('transfuse');
   });

@@ -1,5 +1,6 @@
 import type { Content } from '../content/contentSchema';
 import { getById } from '../content/getById';
+import { getFinding } from '../content/getFinding';
 import type { Algorithm, ProfileRule } from '../content/schemas/algorithmSchema';
 import type { Finding } from '../content/schemas/findingSchema';
 import { listAlerts } from './listAlerts';
@@ -62,11 +63,7 @@ export function evaluateRun(
 function listFindings(content: Content, steps: readonly Step[]): Finding[] {
   const findings: Finding[] = [];
   for (const { option } of steps) {
-    for (const tag of option?.findingTags ?? []) {
-      const finding = content.findings.find((candidate) => candidate.tag === tag);
-      if (!finding) throw new Error(`Unknown finding tag "${tag}"`);
-      findings.push(finding);
-    }
+    for (const tag of option?.findingTags ?? []) findings.push(getFinding(content, tag));
   }
   return findings;
 }

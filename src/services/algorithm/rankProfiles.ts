@@ -36,7 +36,7 @@ export function rankProfiles(
   return ranking;
 }
 
-function listRulesInTieOrder({ nodes, profileRules }: Algorithm): ProfileRule[] {
+export function listRulesInTieOrder({ nodes, profileRules }: Algorithm): ProfileRule[] {
   const tieOrder = nodes.find((node) => node.kind === 'terminal')?.profileIds ?? [];
   return [...profileRules].sort(
     (first, second) => tieOrder.indexOf(first.profileId) - tieOrder.indexOf(second.profileId),
