@@ -38,7 +38,8 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testIgnore: 'screenshots.spec.ts' },
+    { name: 'e2e', testIgnore: ['screenshots.spec.ts', 'benchmark.spec.ts'] },
+    { name: 'benchmark', testMatch: 'benchmark.spec.ts' },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([variantName, options]) => ({
       name: `screenshots-${variantName}`,
       testMatch: 'screenshots.spec.ts',

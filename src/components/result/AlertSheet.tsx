@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { AdviceList } from '../AdviceList';
-import { Callout, Section, Sheet } from '../../../components';
+import { Callout, Section, Sheet, useLayoutScale } from '../../../components';
 import type { ResultAlert } from '../../services/algorithm/runResult';
 
 interface AlertSheetProps {
@@ -12,9 +12,11 @@ interface AlertSheetProps {
 }
 
 export function AlertSheet({ alerts, onClose, footer }: AlertSheetProps): ReactElement {
+  // With large text, pinned buttons would hide the first actions.
+  const { isStacked } = useLayoutScale();
   const title = alerts.length > 1 ? 'Time-critical findings' : 'Time-critical finding';
   return (
-    <Sheet isOpen={alerts.length > 0} title={title} onClose={onClose} footer={footer}>
+    <Sheet isOpen={alerts.length > 0} title={title} onClose={onClose} footer={!isStacked && footer}>
       {alerts.map((alert) => (
         <Fragment key={alert.id}>
           <Callout
@@ -28,6 +30,7 @@ export function AlertSheet({ alerts, onClose, footer }: AlertSheetProps): ReactE
           </Section>
         </Fragment>
       ))}
+      {isStacked && footer}
     </Sheet>
   );
 }

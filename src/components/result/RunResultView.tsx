@@ -3,10 +3,9 @@ import Info from 'lucide-react-native/icons/info';
 import Layers from 'lucide-react-native/icons/layers';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
-import { Callout, Card, IconTile, Section, Text, YStack } from '../../../components';
+import { BulletList, Callout, Card, IconTile, Section, Text, YStack } from '../../../components';
 import type { StepCalculation } from '../../services/algorithm/run';
 import type { ResultProfile, RunResult } from '../../services/algorithm/runResult';
-import { AdviceList } from '../AdviceList';
 import { AnswerRows } from './AnswerRows';
 import { CriticalAlerts } from './CriticalAlerts';
 import { ProfileCard } from './ProfileCard';
@@ -76,7 +75,11 @@ export function RunResultView({
         <Section title="Keep in mind">
           {cautions.map(({ id, title, message, actions }) => (
             <Callout key={id} tone="warning" icon={CircleAlert} title={title} message={message}>
-              {actions.length > 0 && <AdviceList items={actions} isCompact />}
+              {actions.length > 0 && (
+                <YStack paddingTop={6}>
+                  <BulletList items={actions.map(({ text }) => text)} variant="secondary" />
+                </YStack>
+              )}
             </Callout>
           ))}
           {result.notes.map((note) => (

@@ -1,5 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Card,
   Icon,
@@ -21,9 +22,13 @@ interface AlgorithmCardProps {
 export function AlgorithmCard({ algorithm, onPress }: AlgorithmCardProps): ReactElement {
   const { isStacked } = useLayoutScale();
   return (
-    <Touchable aria-label={`Start ${algorithm.name}: ${algorithm.summary}`} onPress={onPress}>
+    <Touchable
+      aria-label={`Start ${algorithm.name}: ${algorithm.summary}`}
+      onPress={onPress}
+      style={!isStacked && styles.flexible}
+    >
       <ScanTheme>
-        <Card backgroundColor="$scanBackground" minHeight={172} padding={18}>
+        <Card backgroundColor="$scanBackground" flexGrow={1} minHeight={172} padding={18}>
           {!isStacked && (
             <YStack
               aria-hidden
@@ -31,8 +36,8 @@ export function AlgorithmCard({ algorithm, onPress }: AlgorithmCardProps): React
               top={6}
               bottom={6}
               right={-12}
-              width="62%"
-              maxWidth={260}
+              width="64%"
+              maxWidth={290}
             >
               <Illustration illustrationId={algorithm.illustrationId} />
             </YStack>
@@ -62,3 +67,5 @@ export function AlgorithmCard({ algorithm, onPress }: AlgorithmCardProps): React
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ flexible: { flexGrow: 1, maxHeight: 230 } });

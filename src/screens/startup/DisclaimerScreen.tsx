@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Image, StyleSheet } from 'react-native';
 import {
   Button,
   Card,
@@ -11,6 +12,8 @@ import {
 } from '../../../components';
 import { DisclaimerText } from '../../components/DisclaimerText';
 import { useContent, useSettings, useSettingsStore } from '../../hooks/appState';
+
+const APP_ICON: number = require('../../../assets/images/icon.png');
 
 export function DisclaimerScreen(): ReactElement {
   const { version } = useContent().manifest;
@@ -51,6 +54,7 @@ export function DisclaimerScreen(): ReactElement {
         paddingBottom={12}
         paddingHorizontal={4}
       >
+        <Image source={APP_ICON} aria-hidden style={styles.icon} />
         <Text role="heading" variant="largeTitle">
           Sonotrail
         </Text>
@@ -65,3 +69,7 @@ export function DisclaimerScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { width: 88, height: 88, borderRadius: 20, marginBottom: 12 },
+});
