@@ -25,6 +25,13 @@ const OUTPUT_DIRECTORY = join(__dirname, '../assets/illustrations');
 const PIXELS_PER_UNIT = 2.4;
 /** Few alpha levels compress well, and speckle hides the steps. */
 const ALPHA_STEP = 8;
+const MEAN_TRANSMISSION = 0.73;
+
+/** Two compounded frames, each with an in-phase and a quadrature component. */
+const COMPONENT_COUNT = 4;
+/** Of the magnitude of four Gaussian components (a chi distribution). */
+const MAGNITUDE_MEAN = 1.88;
+const MAGNITUDE_DEVIATION = 0.68;
 
 /** A position in a field. `lateral` and `depth` run from 0 to 1. */
 interface FieldPosition {
@@ -38,8 +45,8 @@ interface OverlayDefinition {
   locate: (x: number, y: number) => FieldPosition;
   beamCount: number;
   sampleCount: number;
-  /** The transmission at a speckle magnitude of 0. */
-  minTransmission: number;
+  /** The standard deviation of the speckle, as a fraction of the mean transmission. */
+  contrast: number;
   /** The strength of the coarse variation in brightness. */
   mottling: number;
 }
@@ -94,10 +101,13 @@ function createNoise(seed: number, columnCount: number, rowCount: number): Noise
 }
 
 function renderOverlay(definition: OverlayDefinition): Buffer {
-  const { locate, beamCount, sampleCount, minTransmission, mottling } = definition;
-  const getInPhase = createNoise(1, beamCount, sampleCount);
-  const getQuadrature = createNoise(2, beamCount, sampleCount);
-  const getMottle = createNoise(3, Math.round(beamCount / 4), Math.round(sampleCount / 5));
+  const { locate, beamCount, sampleCount, contrast, mottling } = definition;
+  const components = createList(COMPONENT_COUNT, (index) =>
+    createNoise(index + 1, beamCount, sampleCount),
+  );
+  const mottles = [3, 9].map((size) =>
+    createNoise(10 + size, Math.round(beamCount / size), Math.round(sampleCount / size / 1.2)),
+  );
   const png = new PNG({
     width: SCENE_BOUNDS.width * PIXELS_PER_UNIT,
     height: SCENE_BOUNDS.height * PIXELS_PER_UNIT,
@@ -106,10 +116,10 @@ function renderOverlay(definition: OverlayDefinition): Buffer {
 
   function getTransmission({ lateral, depth, edgeDistance }: FieldPosition): number {
     if (edgeDistance <= 0) return 0;
-    const magnitude = Math.hypot(getInPhase(lateral, depth), getQuadrature(lateral, depth));
-    const speckle = minTransmission + (1 - minTransmission) * Math.tanh(magnitude * 0.62) * 1.12;
-    const gain = 1 + mottling * getMottle(lateral, depth);
-    return Math.min(1, speckle * gain) * Math.min(1, edgeDistance);
+    const magnitude = Math.hypot(...components.map((getNoise) => getNoise(lateral, depth)));
+    const speckle = 1 + (contrast * (magnitude - MAGNITUDE_MEAN)) / MAGNITUDE_DEVIATION;
+    const gain = mottles.reduce((sum, getNoise) => sum + mottling * getNoise(lateral, depth), 1);
+    return Math.min(1, MEAN_TRANSMISSION * speckle * gain) * Math.min(1, edgeDistance);
   }
 
   for (let row = 0; row < png.height; row++) {
@@ -126,30 +136,30 @@ function renderOverlay(definition: OverlayDefinition): Buffer {
 const OVERLAYS: Record<OverlayName, OverlayDefinition> = {
   sector: {
     locate: (x, y) => locateInFan(SECTOR_FIELD, x, y),
-    beamCount: 92,
-    sampleCount: 220,
-    minTransmission: 0.3,
-    mottling: 0.1,
+    beamCount: 96,
+    sampleCount: 230,
+    contrast: 0.24,
+    mottling: 0.09,
   },
   convex: {
     locate: (x, y) => locateInFan(CONVEX_FIELD, x, y),
-    beamCount: 120,
-    sampleCount: 240,
-    minTransmission: 0.36,
-    mottling: 0.06,
+    beamCount: 130,
+    sampleCount: 260,
+    contrast: 0.2,
+    mottling: 0.05,
   },
   linear: {
     locate: (x, y) => locateInRect(LINEAR_FIELD, x, y),
-    beamCount: 90,
-    sampleCount: 230,
-    minTransmission: 0.26,
+    beamCount: 64,
+    sampleCount: 240,
+    contrast: 0.26,
     mottling: 0.12,
   },
   trace: {
     locate: (x, y) => locateInRect(SCENE_BOUNDS, x, y),
-    beamCount: 230,
-    sampleCount: 130,
-    minTransmission: 0.12,
+    beamCount: 270,
+    sampleCount: 140,
+    contrast: 0.3,
     mottling: 0.05,
   },
 };

@@ -23,7 +23,7 @@ export const CONVEX_FIELD: FanField = {
   halfAngleDegrees: 31,
 };
 
-export const LINEAR_FIELD: Rect = { x: 36, y: 12, width: 328, height: 280 };
+export const LINEAR_FIELD: Rect = { x: 100, y: 12, width: 200, height: 280 };
 
 /** Returns the point at `radius` on the beam `degrees` to the right of the center line. */
 export function getBeamPoint(field: FanField, degrees: number, radius: number): Point {

@@ -38,6 +38,18 @@ export function createSoftFill(brush: Brush, blurRadius: number, opacity = 1): P
   ];
 }
 
+/** Uneven dashes, which break up an edge at no cost in geometry. */
+export const RAGGED_DASHES = '9 14 2 17 16 12 4 21 0.1 13';
+
+/** Fills a cavity whose border is blurred and uneven, like endocardium. */
+export function createRaggedFill(brush: Brush): Paint[] {
+  return [
+    { stroke: brush, strokeWidth: 7, strokeOpacity: 0.22, strokeDasharray: RAGGED_DASHES },
+    { stroke: brush, strokeWidth: 4.5, strokeOpacity: 0.25 },
+    { fill: brush, stroke: brush, strokeWidth: 2, strokeOpacity: 0.5 },
+  ];
+}
+
 /** Strokes a line with a halo. */
 export function createSoftStroke(brush: Brush, width: number, opacity = 1): Paint[] {
   return [
@@ -51,6 +63,8 @@ export const CALIPER_LINE_PAINT: Paint = { ...CALIPER_PAINT, strokeDasharray: '0
 
 /** Traces, in the still form, the position of a structure at another phase. */
 export const OUTLINE_PAINT: Paint = {
+  fill: scanColors.scanCaliper,
+  fillOpacity: 0.14,
   stroke: scanColors.scanCaliper,
   strokeWidth: 2.5,
   strokeDasharray: '5 5.5',

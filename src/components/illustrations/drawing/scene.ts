@@ -46,7 +46,7 @@ export interface Layer {
   paints: readonly Paint[];
   /** A function of the phase (0 to 1) moves. It returns the same point counts at every phase. */
   contours: readonly Contour[] | ((phase: number) => readonly Contour[]);
-  /** Only for a moving layer. */
+
   getOpacity?: (phase: number) => number;
   /** How often a moving layer repeats in one period of the scene. Defaults to 1. */
   cycleCount?: number;
@@ -76,6 +76,10 @@ export interface Scene {
   /** The centers of the labels that content can place. */
   anchors: Readonly<Record<string, Point>>;
   thumbnailCrop: Rect;
+}
+
+export function isMoving(layer: Layer): boolean {
+  return typeof layer.contours === 'function' || layer.getOpacity !== undefined;
 }
 
 export function createFullPanel(overlayName: OverlayName, layers: readonly Layer[]): Panel {

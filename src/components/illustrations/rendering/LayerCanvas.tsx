@@ -9,6 +9,7 @@ import Svg, {
   Stop,
   type PathProps,
 } from 'react-native-svg';
+import { isMoving } from '../drawing/scene';
 import type { Brush, Gradient, Layer, Rect, SceneForm } from '../drawing/scene';
 import { memoizeByObject } from './memoizeByObject';
 import { getLayerFrame, interpolateKeyframes, sampleKeyframes } from './sampleLayer';
@@ -91,7 +92,7 @@ export const LayerCanvas = memo(function LayerCanvas({
       strokeLinecap: 'round',
       strokeLinejoin: 'round',
     }));
-    if (typeof phase === 'number' || typeof layer.contours !== 'function') {
+    if (typeof phase === 'number' || !isMoving(layer)) {
       const stillPhase = typeof phase === 'number' ? phase : 0;
       return <StillLayer key={layer.name} layer={layer} phase={stillPhase} paints={paints} />;
     }

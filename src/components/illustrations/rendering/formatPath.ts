@@ -34,8 +34,13 @@ function formatSpline(values: readonly number[], isClosed: boolean): string {
   for (let index = 2; index < padded.length - 2; index += 2) {
     const x = padded[index] ?? 0;
     const y = padded[index + 1] ?? 0;
-    const handleX = ((padded[index + 2] ?? 0) - (padded[index - 2] ?? 0)) / 6;
-    const handleY = ((padded[index + 3] ?? 0) - (padded[index - 1] ?? 0)) / 6;
+    const previousX = padded[index - 2] ?? 0;
+    const previousY = padded[index - 1] ?? 0;
+    const nextX = padded[index + 2] ?? 0;
+    const nextY = padded[index + 3] ?? 0;
+    const isCorner = (x === previousX && y === previousY) || (x === nextX && y === nextY);
+    const handleX = isCorner ? 0 : (nextX - previousX) / 6;
+    const handleY = isCorner ? 0 : (nextY - previousY) / 6;
     if (index === 2) path = `M${formatPair(x, y)}C${formatPair(x + handleX, y + handleY)}`;
     else path += (index > 4 ? 'S' : '') + formatPair(x - handleX, y - handleY) + formatPair(x, y);
   }

@@ -1,8 +1,9 @@
-import { CONVEX_FIELD, getBeamPoint } from '../drawing/fields';
+import { CONVEX_FIELD } from '../drawing/fields';
 import {
   createEllipse,
   createList,
   createRibbon,
+  interpolatePoint,
   parsePoints,
   sampleContour,
   transform,
@@ -21,8 +22,8 @@ import { getInspiration } from '../drawing/timing';
 export const BODY_WALL_RADIUS = 134;
 
 export const LIVER = createDepthGradient(CONVEX_FIELD, [
-  [BODY_WALL_RADIUS, getGray(52)],
-  [CONVEX_FIELD.farRadius, getGray(41)],
+  [BODY_WALL_RADIUS, getGray(49)],
+  [CONVEX_FIELD.farRadius, getGray(39)],
 ]);
 
 /** Returns the contours of organs that move `excursion` toward the feet on inspiration. */
@@ -38,10 +39,13 @@ export function followBreath(
 
 /** Returns a hepatic vein, which has no visible wall, and portal branches, which have bright ones. */
 export function createLiverVessels([x, y]: Point, excursion: number): Layer[] {
-  const hepaticVein = createRibbon(parsePoints('14,-34 0,-16 -12,6 -18,28'), [0.3, 1.8, 3, 3.8]);
+  const hepaticVein = createRibbon(
+    parsePoints('16,-26 4,-15 -8,-2 -17,12 -24,20'),
+    [0.2, 1.6, 2.8, 3, 0.8],
+  );
   const portalBranches = [
     createEllipse([34, -8], 7, 3.2, -25),
-    createEllipse([52, -48], 3.5, 2, -10),
+    createEllipse([16, -58], 3.5, 2, -10),
   ];
   const place = (contours: Contour[]): Layer['contours'] =>
     followBreath(
@@ -52,7 +56,7 @@ export function createLiverVessels([x, y]: Point, excursion: number): Layer[] {
     {
       name: 'hepaticVein',
       curve: 'closedSpline',
-      paints: [{ fill: getGray(9), stroke: getGray(9), strokeWidth: 2.5, strokeOpacity: 0.4 }],
+      paints: [{ fill: getGray(12), stroke: getGray(12), strokeWidth: 3.5, strokeOpacity: 0.35 }],
       contours: place([hepaticVein]),
     },
     {
@@ -62,6 +66,19 @@ export function createLiverVessels([x, y]: Point, excursion: number): Layer[] {
       contours: place(portalBranches),
     },
   ];
+}
+
+export function createDiaphragm(contour: Contour, excursion: number): Layer {
+  const brush = createDepthGradient(CONVEX_FIELD, [
+    [BODY_WALL_RADIUS, getGray(80), 0.7],
+    [240, getGray(100)],
+  ]);
+  return {
+    name: 'diaphragm',
+    curve: 'openSpline',
+    paints: createSoftStroke(brush, 5.5),
+    contours: followBreath([contour], excursion),
+  };
 }
 
 const KIDNEY = '-74,2 -62,-23 -30,-35 10,-37 48,-30 72,-10 70,16 44,32 12,29 -14,30 -48,31 -68,20';
@@ -84,8 +101,8 @@ export function createKidney(center: Point, degrees: number, excursion: number):
       name: 'kidney',
       curve: 'closedSpline',
       paints: [
-        { stroke: getGray(85), strokeWidth: 10, strokeOpacity: 0.3 },
-        { fill: getGray(33), stroke: getGray(92), strokeWidth: 3 },
+        { stroke: getGray(90), strokeWidth: 10, strokeOpacity: 0.3 },
+        { fill: getGray(35), stroke: getGray(95), strokeWidth: 3, strokeOpacity: 0.7 },
       ],
       contours: place([parsePoints(KIDNEY)]),
     },
@@ -98,25 +115,29 @@ export function createKidney(center: Point, degrees: number, excursion: number):
     {
       name: 'renalSinus',
       curve: 'closedSpline',
-      paints: createSoftFill(getGray(82), 3.5),
+      paints: createSoftFill(getGray(84), 4, 0.85),
       contours: place([parsePoints(RENAL_SINUS)]),
     },
   ];
 }
 
-/** Returns `vertebraCount` bright arches along `line`, with the shadow that they cast. */
-export function createSpine(line: Contour, vertebraCount: number): Layer[] {
-  const vertebrae = createList(vertebraCount, (index) =>
+const VERTEBRA_LENGTH = 46;
+
+function createVertebrae(line: Contour): Contour[] {
+  const length = sampleContour(line, 1)[0] - sampleContour(line, 0)[0];
+  const vertebraCount = Math.round(length / VERTEBRA_LENGTH);
+  return createList(vertebraCount, (index) =>
     [0.1, 0.5, 0.9].map((fraction): Point => {
       const [x, y] = sampleContour(line, (index + fraction) / vertebraCount);
       return [x, fraction === 0.5 ? y - 4 : y];
     }),
   );
-  const castShadow = ([x, y]: Point): Point => {
-    const degrees =
-      (Math.atan2(x - CONVEX_FIELD.origin[0], y - CONVEX_FIELD.origin[1]) * 180) / Math.PI;
-    return getBeamPoint(CONVEX_FIELD, degrees, CONVEX_FIELD.farRadius + 30);
-  };
+}
+
+/** Returns bright arches along `lines`, which run to the right, with the shadows that they cast. */
+export function createSpine(lines: readonly string[]): Layer[] {
+  const vertebrae = lines.map(parsePoints).flatMap(createVertebrae);
+  const castShadow = (point: Point): Point => interpolatePoint(CONVEX_FIELD.origin, point, 1.3);
   const shadows = vertebrae.map((vertebra) => [...vertebra, ...vertebra.map(castShadow).reverse()]);
   return [
     {
@@ -128,7 +149,10 @@ export function createSpine(line: Contour, vertebraCount: number): Layer[] {
     {
       name: 'spine',
       curve: 'openSpline',
-      paints: createSoftStroke(getGray(96), 4.2),
+      paints: [
+        { stroke: getGray(80), strokeWidth: 14, strokeOpacity: 0.15 },
+        ...createSoftStroke(getGray(96), 4.2, 0.85),
+      ],
       contours: vertebrae,
     },
   ];

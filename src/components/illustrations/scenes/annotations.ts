@@ -1,4 +1,11 @@
-import { createDash, createList, parsePoints, sampleContour } from '../drawing/geometry';
+import {
+  createDash,
+  createList,
+  createRectangle,
+  getPoint,
+  parsePoints,
+  transform,
+} from '../drawing/geometry';
 import { CALIPER_LINE_PAINT, CALIPER_PAINT, scanColors } from '../drawing/paints';
 import type { Contour, Layer, Point, Rect } from '../drawing/scene';
 
@@ -8,6 +15,9 @@ const ECG_BEAT = parsePoints(
 );
 
 export const TRACE_PAINT = { stroke: scanColors.scanLabel, strokeWidth: 1.2, strokeOpacity: 0.7 };
+
+export const SECTOR_MARKER: Point = [232, 12];
+export const CONVEX_MARKER: Point = [132, 10];
 
 export function createOrientationMarker(center: Point): Layer {
   return {
@@ -21,23 +31,26 @@ export function createOrientationMarker(center: Point): Layer {
 /** Returns an ECG that fills `bounds`, with an R wave at `firstBeatX` and after each `beatWidth`. */
 export function createEcgTrace(bounds: Rect, firstBeatX: number, beatWidth: number): Point[] {
   const baselineY = bounds.y + bounds.height * 0.8;
-  const beatCount = Math.ceil(bounds.width / beatWidth) + 1;
+  const beatCount = Math.ceil((bounds.x + bounds.width - firstBeatX) / beatWidth) + 1;
   const points = createList(beatCount, (beatIndex) =>
     ECG_BEAT.map(([phase, amplitude]): Point => [
       firstBeatX + (beatIndex - 1 + phase) * beatWidth,
       baselineY - amplitude * bounds.height * 0.8,
     ]),
   );
-  return points.flat().filter(([x]) => x >= bounds.x && x <= bounds.x + bounds.width);
+  const endX = bounds.x + bounds.width;
+  const visiblePoints = points.flat().filter(([x]) => x > bounds.x && x < endX);
+  return [[bounds.x, baselineY], ...visiblePoints, [endX, baselineY]];
 }
 
-/** Returns one ECG beat in the corner below a sector, with a cursor at the current phase. */
-export function createEcgMonitor(): Layer[] {
+/** Returns the orientation marker of a heart view, and one ECG beat with a dot at the phase. */
+export function createSectorAnnotations(): Layer[] {
   const bounds: Rect = { x: 10, y: 274, width: 68, height: 18 };
   const beatWidth = 54;
   const beatX = bounds.x + 12;
-  const cursor = parsePoints(`0,${bounds.y} 0,${bounds.y + bounds.height}`);
+  const cursorY = bounds.y + bounds.height * 0.8;
   return [
+    createOrientationMarker(SECTOR_MARKER),
     {
       name: 'ecg',
       curve: 'polyline',
@@ -48,11 +61,27 @@ export function createEcgMonitor(): Layer[] {
     {
       name: 'ecgCursor',
       curve: 'polyline',
-      paints: [{ stroke: scanColors.scanLabel, strokeWidth: 1.5 }],
-      contours: (phase) => [cursor.map(([, y]) => [beatX + phase * beatWidth, y])],
+      paints: [{ stroke: scanColors.scanLabel, strokeWidth: 4.5 }],
+      contours: (phase) => [createDash([beatX + phase * beatWidth, cursorY], 0.2)],
       form: 'moving',
     },
   ];
+}
+
+/** Returns an arrow for each of `shafts`, which run from the tail to the tip. */
+export function createArrows(name: string, shafts: readonly Contour[]): Layer {
+  const heads = shafts.map((shaft) => {
+    const tail = getPoint(shaft, 0);
+    const tip = getPoint(shaft, 1);
+    const scale = 11 / Math.hypot(tip[0] - tail[0], tip[1] - tail[1]);
+    return [...transform([tail], tip, scale, 40), tip, ...transform([tail], tip, scale, -40)];
+  });
+  return {
+    name,
+    curve: 'polyline',
+    paints: [{ ...CALIPER_PAINT, strokeWidth: 3.2 }],
+    contours: [...shafts, ...heads],
+  };
 }
 
 export function createCross([x, y]: Point): Contour[] {
@@ -79,15 +108,11 @@ export function createCalipers(getSegment: (phase: number) => Contour): Layer[] 
 
 /** Returns the gap that crosses a spectral or M-mode trace as the machine redraws it. */
 export function createSweepBar({ x, y, width, height }: Rect): Layer {
-  const track = parsePoints(`${x},${y} ${x + width},${y}`);
   return {
     name: 'sweepBar',
-    curve: 'polyline',
-    paints: [{ stroke: scanColors.scanBackground, strokeWidth: 6 }],
-    contours: (phase) => {
-      const top = sampleContour(track, phase);
-      return [[top, [top[0], y + height]]];
-    },
+    curve: 'polygon',
+    paints: [{ fill: scanColors.scanBackground }],
+    contours: (phase) => [createRectangle({ x: x + phase * (width - 5), y, width: 5, height })],
     form: 'moving',
   };
 }

@@ -25,49 +25,49 @@ interface LeftVentricle extends Border {
 /** Nine points, clockwise from the septal hinge of the mitral valve over the apex. */
 const LEFT_VENTRICLES: Record<Parameters['leftVentricle'] | 'compressed', LeftVentricle> = {
   normal: {
-    diastole: '201,188 193,161 190,124 194,82 212,52 240,74 260,116 266,159 259,190',
-    systole: '202,174 201,152 201,121 202,86 212,57 231,81 245,116 253,150 256,172',
-    wallThickness: 14,
+    diastole: '200,188 192,160 188,120 194,74 214,53 241,71 264,114 270,159 261,190',
+    systole: '201,174 201,150 200,117 202,78 214,58 232,77 248,114 256,150 258,172',
+    wallThickness: 17,
   },
   hyperdynamic: {
-    diastole: '202,184 199,160 198,125 200,88 213,60 234,82 248,119 254,157 253,185',
-    systole: '204,168 212,148 217,121 214,96 214,72 219,94 224,119 235,145 248,166',
-    wallThickness: 18,
+    diastole: '201,184 198,159 196,122 199,82 214,62 235,79 251,117 258,157 255,185',
+    systole: '203,168 212,147 218,120 215,94 215,72 220,92 226,118 237,144 250,166',
+    wallThickness: 20,
   },
   dilated: {
-    diastole: '197,200 182,172 175,128 184,80 214,50 252,76 280,124 284,172 266,203',
-    systole: '197,196 185,169 179,127 187,81 214,52 249,78 275,124 279,169 265,198',
-    wallThickness: 10,
+    diastole: '197,200 181,172 173,126 183,76 214,52 252,73 282,122 287,172 267,203',
+    systole: '197,196 184,169 177,125 186,77 214,54 249,75 277,122 282,169 266,198',
+    wallThickness: 12,
   },
   ballooning: {
-    diastole: '201,188 193,161 188,124 188,82 213,52 246,75 262,116 265,159 259,190',
-    systole: '204,179 212,157 198,126 184,84 213,50 249,76 255,118 241,155 253,178',
-    wallThickness: 13,
+    diastole: '200,188 192,160 186,120 188,76 214,53 246,72 265,114 269,159 261,190',
+    systole: '203,179 212,157 197,124 184,78 214,51 249,73 257,116 243,155 255,178',
+    wallThickness: 15,
   },
   compressed: {
-    diastole: '219,190 221,163 225,127 223,91 229,64 251,84 269,122 276,161 271,191',
-    systole: '219,178 225,155 232,125 228,93 230,68 244,89 257,122 266,154 268,176',
-    wallThickness: 13,
+    diastole: '215,190 219,163 227,126 221,88 229,64 253,81 272,121 279,161 272,191',
+    systole: '215,178 223,155 232,124 226,90 230,68 246,86 260,121 269,154 269,176',
+    wallThickness: 15,
   },
 };
 
 /** Five points of the free wall, clockwise from the lateral tricuspid hinge to the apex. */
 const RIGHT_VENTRICLES: Record<Parameters['rightVentricle'], Border> = {
   normal: {
-    diastole: '135,188 128,166 134,138 152,108 174,88',
-    systole: '140,168 140,152 147,132 162,112 179,97',
+    diastole: '129,188 121,164 128,134 148,103 171,85',
+    systole: '135,168 134,151 142,129 158,107 176,93',
   },
   dilated: {
-    diastole: '124,194 112,160 124,118 157,79 197,59',
-    systole: '125,187 115,157 127,118 162,85 199,65',
+    diastole: '122,194 111,160 123,118 155,80 194,61',
+    systole: '123,187 114,157 126,118 160,86 196,67',
   },
 };
 
 /** The free wall of a normal right ventricle at the depth of its collapse. */
-const COLLAPSED_FREE_WALL = '136,186 138,166 163,146 167,116 175,92';
+const COLLAPSED_FREE_WALL = '130,184 128,163 156,142 156,108 172,88';
 
 /** The septum of the normal heart, which the normal right ventricle is drawn against. */
-const REFERENCE_SEPTUM_X = 176;
+const REFERENCE_SEPTUM_X = 171;
 const ATRIAL_ROOF_Y = 258;
 
 /** The fraction of the inward endocardial motion that the epicardium follows. */
@@ -90,7 +90,7 @@ export interface HeartPose {
 /** Returns five points, clockwise from below `rightHinge` over the roof to below `leftHinge`. */
 function createAtrium(leftHinge: Point, rightHinge: Point, bulges: [number, number]): Point[] {
   const [leftBulge, rightBulge] = bulges;
-  const roofY = ATRIAL_ROOF_Y + (rightHinge[0] - leftHinge[0] - 56) * 0.35;
+  const roofY = ATRIAL_ROOF_Y + (rightHinge[0] - leftHinge[0] - 60) * 0.35;
   const getY = (hinge: Point, fraction: number): number => interpolate(hinge[1], roofY, fraction);
   return [
     [rightHinge[0] + rightBulge, getY(rightHinge, 0.33)],
@@ -138,16 +138,16 @@ export function createHeartModel(parameters: Parameters): (state: HeartState) =>
       ...septum.slice(1),
     ];
 
-    const filling = 5 + 6 * contraction;
+    const filling = 3 + 6 * contraction;
     const leftAtrium = createAtrium(getPoint(leftVentricle, 0), getPoint(leftVentricle, 8), [
       0,
       filling + 3,
     ]);
     const rightBulge = filling - 32 * atrialCollapse;
-    const rightAtrium = createAtrium(getPoint(freeWall, 0), tricuspidHinge, [rightBulge, 6]);
+    const rightAtrium = createAtrium(getPoint(freeWall, 0), tricuspidHinge, [rightBulge, 7]);
 
-    const rightWall = offsetContour([...rightAtrium.slice(2), ...freeWall], 7);
-    const leftAtrialWall = offsetContour(leftAtrium, 6).slice(0, 3);
+    const rightWall = offsetContour([...rightAtrium.slice(2), ...freeWall], 8);
+    const leftAtrialWall = offsetContour(leftAtrium, 7).slice(0, 3);
     const epicardium = [...outer.slice(4), ...leftAtrialWall, ...rightWall];
     return { epicardium, leftVentricle, rightVentricle, leftAtrium, rightAtrium };
   };
@@ -155,14 +155,14 @@ export function createHeartModel(parameters: Parameters): (state: HeartState) =>
 
 /** Leaflet centerlines as "fraction of the annulus from the hinge, fraction toward the apex". */
 const LONG_LEAFLET = {
-  closed: parsePoints('-0.06,-0.02 0.2,0 0.45,0.05 0.62,0.17'),
+  closed: parsePoints('-0.06,-0.02 0.2,0.02 0.44,0.07 0.62,0.16'),
   open: parsePoints('-0.06,-0.02 0.06,0.18 0.08,0.42 0.04,0.64'),
 };
 const SHORT_LEAFLET = {
-  closed: parsePoints('-0.06,-0.02 0.12,0 0.27,0.05 0.38,0.17'),
+  closed: parsePoints('-0.06,-0.02 0.12,0.02 0.26,0.07 0.38,0.16'),
   open: parsePoints('-0.06,-0.02 0.05,0.1 0.08,0.24 0.07,0.4'),
 };
-const LEAFLET_HALF_WIDTHS = [2.4, 1.3, 1.2, 1.5];
+const LEAFLET_HALF_WIDTHS = [2.6, 1.1, 0.9, 1.3];
 
 /** Returns the outlines of both leaflets of an atrioventricular valve, the long one first. */
 export function createLeaflets(longHinge: Point, shortHinge: Point, opening: number): Contour[] {

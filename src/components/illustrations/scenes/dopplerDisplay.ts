@@ -12,7 +12,7 @@ import { createRandom } from '../drawing/random';
 import { SCENE_BOUNDS } from '../drawing/scene';
 import type { Contour, Layer, Panel, Point, Rect, Scene } from '../drawing/scene';
 import { createEcgTrace, createSweepBar, TRACE_PAINT } from './annotations';
-import { createStillApicalLayers } from './apicalScene';
+import { createStillApicalLayers } from './apicalImage';
 
 export const SPECTRUM_BOUNDS: Rect = { x: 12, y: 92, width: 368, height: 182 };
 const ECG_BOUNDS: Rect = { x: 12, y: 277, width: 368, height: 18 };
@@ -82,15 +82,26 @@ function createSpectrumLayers({ mode, waves, baselineY }: DopplerDisplay): Layer
       contours: [createRectangle(SPECTRUM_BOUNDS)],
     },
     {
+      name: 'wallMotionClutter',
+      curve: 'polyline',
+      paints: [{ stroke: getGray(60), strokeWidth: 3, strokeOpacity: 0.4 }],
+      contours: [
+        createList(150, (index) => [
+          SPECTRUM_BOUNDS.x + index * 2.5,
+          baselineY + getRandom(0, index % 2 === 0 ? 6 : -6),
+        ]),
+      ],
+    },
+    {
       name: 'spectralSpread',
       curve: 'polygon',
-      paints: createSoftFill(getGray(60), 1.5, 0.5),
-      contours: createEnvelopes(1.02, 0.06),
+      paints: createSoftFill(getGray(70), 2, 0.4),
+      contours: createEnvelopes(1.02, 0.07),
     },
     {
       name: 'envelopes',
       curve: 'polygon',
-      paints: createSoftFill(getGray(mode === 'pulsed' ? 100 : 88), 1),
+      paints: createSoftFill(getGray(mode === 'pulsed' ? 100 : 90), 1.5),
       contours: createEnvelopes(0.98, 0.025),
     },
   ];

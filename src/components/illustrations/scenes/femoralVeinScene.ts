@@ -6,33 +6,26 @@ import {
   interpolate,
   parsePoints,
 } from '../drawing/geometry';
-import {
-  CALIPER_PAINT,
-  createSoftFill,
-  createSoftStroke,
-  FLUID,
-  getGray,
-  OUTLINE_PAINT,
-} from '../drawing/paints';
+import { createSoftFill, createSoftStroke, FLUID, getGray } from '../drawing/paints';
 import { createRandom } from '../drawing/random';
-import { createCrop, createFullPanel } from '../drawing/scene';
-import type { Contour, Gradient, Layer, ParametersOf, Scene } from '../drawing/scene';
+import { createCrop } from '../drawing/scene';
+import type { Contour, Gradient, Layer, Panel, ParametersOf, Scene } from '../drawing/scene';
 import { createTimingCurve } from '../drawing/timing';
-import { createOrientationMarker } from './annotations';
+import { createArrows } from './annotations';
 
 const PERIOD_MS = 4000;
 const BEATS_PER_PERIOD = 5;
-export const FULL_COMPRESSION = 0.5;
+const FULL_COMPRESSION_PHASE = 0.5;
 
 /** The fraction of its depth that tissue keeps under full pressure. */
 const COMPRESSED_DEPTH = 0.84;
 
-const getPressure = createTimingCurve('0,0 0.15,0 0.4,1 0.65,1 0.9,0 1,0');
+const getPressure = createTimingCurve('0,0 0.1,0 0.35,1 0.7,1 0.95,0 1,0');
 
-const FASCIAE = [
-  '30,84 110,78 190,84 270,92 370,88',
-  '30,122 70,112 112,100 170,98 250,108 320,126 370,122',
-  '30,176 80,196 130,214 200,228 280,226 370,196',
+const FASCIAE = ['90,74 150,70 210,76 310,84', '90,112 130,94 180,90 240,102 310,122'];
+const MUSCLES = [
+  '40,140 90,146 108,190 140,226 150,290 120,370 40,370',
+  '172,250 210,228 270,218 340,180 340,370 190,370',
 ];
 
 const TISSUE: Gradient = {
@@ -42,12 +35,23 @@ const TISSUE: Gradient = {
   stops: [
     [0, getGray(95)],
     [0.03, getGray(72)],
-    [0.06, getGray(26)],
-    [0.22, getGray(32)],
-    [0.36, getGray(50)],
-    [0.62, getGray(46)],
-    [0.8, getGray(28)],
-    [1, getGray(16)],
+    [0.06, getGray(24)],
+    [0.2, getGray(28)],
+    [0.34, getGray(48)],
+    [0.62, getGray(48)],
+    [0.8, getGray(34)],
+    [1, getGray(18)],
+  ],
+};
+
+const THROMBUS: Gradient = {
+  type: 'radial',
+  center: [244, 160],
+  radius: 54,
+  stops: [
+    [0, getGray(58)],
+    [0.6, getGray(40)],
+    [1, getGray(26)],
   ],
 };
 
@@ -55,58 +59,56 @@ function compressDepth(y: number, pressure: number): number {
   return LINEAR_FIELD.y + (y - LINEAR_FIELD.y) * interpolate(1, COMPRESSED_DEPTH, pressure);
 }
 
-function followPressure(contours: Contour[]): (phase: number) => Contour[] {
-  return (phase) => {
-    const pressure = getPressure(phase);
-    return contours.map((contour) =>
-      contour.map((point) => [point[0], compressDepth(point[1], pressure)]),
-    );
-  };
-}
-
 function createFibers(): Contour[] {
   const getRandom = createRandom(6);
-  return createList(30, (index) => {
-    const x = getRandom(30, 340);
-    const y = index < 12 ? getRandom(34, 74) : getRandom(200, 300);
+  return createList(20, (index) => {
+    const x = getRandom(90, 280);
+    const y = index < 7 ? getRandom(34, 66) : getRandom(230, 330);
     return [
       [x, y],
-      [x + getRandom(14, 44), y + getRandom(-5, 5)],
+      [x + getRandom(12, 36), y + getRandom(-5, 5)],
     ];
   });
 }
 
-/** The right groin: the artery is lateral, on the left of the screen, and the vein is medial. */
-export function createFemoralVeinScene({ hasThrombus }: ParametersOf<'femoralVein'>): Scene {
-  function getArtery(phase: number): Contour {
-    const pressure = getPressure(phase);
-    const radius = 33 + 1.2 * Math.cos(2 * Math.PI * BEATS_PER_PERIOD * phase);
-    const flattening = pressure * (hasThrombus ? 0.2 : 0.08);
-    return createEllipse(
-      [138, compressDepth(144, pressure)],
-      radius * (1 + flattening / 2),
-      radius * (1 - flattening),
+function createArtery(pressure: number, phase: number, hasThrombus: boolean): Contour {
+  const radius = 30 + 1.1 * Math.cos(2 * Math.PI * BEATS_PER_PERIOD * phase);
+  const flattening = pressure * (hasThrombus ? 0.2 : 0.08);
+  return createEllipse(
+    [146, compressDepth(140, pressure)],
+    radius * (1 + flattening / 2),
+    radius * (1 - flattening),
+  );
+}
+
+function createVein(pressure: number, hasThrombus: boolean, scale = 1): Contour {
+  const radiusY = hasThrombus ? interpolate(43, 41, pressure) : interpolate(38, 0, pressure);
+  const radiusX = interpolate(45, hasThrombus ? 47 : 42, pressure);
+  return createEllipse([232, compressDepth(160, pressure)], radiusX * scale, radiusY * scale, 8);
+}
+
+/** Returns the layers of one half of the screen. Only the half with `isPressed` moves. */
+function createGroinLayers(hasThrombus: boolean, isPressed: boolean): Layer[] {
+  const animate = (draw: (pressure: number, phase: number) => Contour[]): Layer['contours'] =>
+    isPressed ? (phase) => draw(getPressure(phase), phase) : draw(0, 0);
+  const compress = (contours: Contour[]): Layer['contours'] =>
+    animate((pressure) =>
+      contours.map((contour) =>
+        contour.map((point) => [point[0], compressDepth(point[1], pressure)]),
+      ),
     );
-  }
-
-  function getVein(pressure: number, scale = 1): Contour {
-    const radiusX = hasThrombus ? interpolate(48, 50, pressure) : interpolate(48, 45, pressure);
-    const radiusY = hasThrombus ? interpolate(45, 42, pressure) : interpolate(38, 0, pressure);
-    return createEllipse([230, compressDepth(166, pressure)], radiusX * scale, radiusY * scale, 8);
-  }
-
   const thrombus: Layer = {
     name: 'thrombus',
     curve: 'closedSpline',
-    paints: createSoftFill(getGray(40), 3.5),
-    contours: (phase) => [
-      getVein(getPressure(phase), 0.84).map(([x, y], index) => [
-        x + 2 + (index % 3),
-        y + 3 - (index % 2) * 2,
+    paints: createSoftFill(THROMBUS, 3),
+    contours: animate((pressure) => [
+      createVein(pressure, true, 0.8).map(([x, y], index) => [
+        x + (index % 3) * 1.5,
+        y + 5 - (index % 2) * 3,
       ]),
-    ],
+    ]),
   };
-  const layers: Layer[] = [
+  return [
     {
       name: 'tissue',
       curve: 'polygon',
@@ -114,65 +116,74 @@ export function createFemoralVeinScene({ hasThrombus }: ParametersOf<'femoralVei
       contours: [createRectangle(LINEAR_FIELD)],
     },
     {
+      name: 'muscles',
+      curve: 'closedSpline',
+      paints: [
+        {
+          fill: getGray(18),
+          fillOpacity: 0.6,
+          stroke: getGray(66),
+          strokeWidth: 4,
+          strokeOpacity: 0.3,
+        },
+      ],
+      contours: compress(MUSCLES.map(parsePoints)),
+    },
+    {
       name: 'fibers',
       curve: 'polyline',
-      paints: [{ stroke: getGray(72), strokeWidth: 1.8, strokeOpacity: 0.5 }],
-      contours: followPressure(createFibers()),
+      paints: [{ stroke: getGray(72), strokeWidth: 1.8, strokeOpacity: 0.45 }],
+      contours: compress(createFibers()),
     },
     {
       name: 'fasciae',
       curve: 'openSpline',
       paints: createSoftStroke(getGray(86), 2.4, 0.8),
-      contours: followPressure(FASCIAE.map(parsePoints)),
+      contours: compress(FASCIAE.map(parsePoints)),
     },
     {
       name: 'vein',
       curve: 'closedSpline',
       paints: [
-        { stroke: getGray(84), strokeWidth: 7, strokeOpacity: 0.6 },
-        { fill: FLUID, stroke: FLUID, strokeWidth: 1.5, strokeOpacity: 0.5 },
+        { stroke: getGray(88), strokeWidth: 8, strokeOpacity: 0.6 },
+        { fill: FLUID, stroke: FLUID, strokeWidth: 2, strokeOpacity: 0.6 },
       ],
-      contours: (phase) => [getVein(getPressure(phase))],
+      contours: animate((pressure) => [createVein(pressure, hasThrombus)]),
     },
     ...(hasThrombus ? [thrombus] : []),
     {
       name: 'artery',
       curve: 'closedSpline',
       paints: [
-        { stroke: getGray(90), strokeWidth: 14, strokeOpacity: 0.3 },
-        { fill: FLUID, stroke: getGray(94), strokeWidth: 4 },
+        { stroke: getGray(90), strokeWidth: 13, strokeOpacity: 0.3 },
+        { fill: FLUID, stroke: getGray(94), strokeWidth: 4, strokeOpacity: 0.75 },
       ],
-      contours: (phase) => [getArtery(phase)],
+      contours: animate((pressure, phase) => [createArtery(pressure, phase, hasThrombus)]),
     },
   ];
+}
 
-  const arrow = ['230,28 230,58', '220,48 230,58 240,48'].map(parsePoints);
-  const annotations: Layer[] = [
-    createOrientationMarker([24, 16]),
-    {
-      name: 'pressureArrow',
-      curve: 'polyline',
-      paints: [{ ...CALIPER_PAINT, strokeWidth: 3 }],
-      contours: () => arrow,
-      getOpacity: getPressure,
-    },
-  ];
-  if (!hasThrombus) {
-    annotations.push({
-      name: 'restingOutline',
-      curve: 'closedSpline',
-      paints: [OUTLINE_PAINT],
-      contours: [createEllipse([230, compressDepth(166, 1)], 48, 38, 8)],
-      form: 'still',
-    });
-  }
-
+/**
+ * The right groin on a dual screen, without and with pressure. In each half the artery is lateral,
+ * on the left, and the vein is medial.
+ */
+export function createFemoralVeinScene({ hasThrombus }: ParametersOf<'femoralVein'>): Scene {
+  const panels = [false, true].map((isPressed): Panel => {
+    const size = { y: LINEAR_FIELD.y, width: 192, height: LINEAR_FIELD.height };
+    return {
+      overlayName: 'linear',
+      frame: { ...size, x: isPressed ? 204 : 4 },
+      viewBox: { ...size, x: 102 },
+      layers: createGroinLayers(hasThrombus, isPressed),
+    };
+  });
+  const arrow = createArrows('pressureArrow', [parsePoints('334,36 334,72')]);
   return {
     periodMs: PERIOD_MS,
-    stillPhase: FULL_COMPRESSION,
-    panels: [createFullPanel('linear', layers)],
-    annotations,
-    anchors: { artery: [132, 198], vein: [236, 226] },
-    thumbnailCrop: createCrop([192, 130], 220),
+    stillPhase: FULL_COMPRESSION_PHASE,
+    panels,
+    annotations: [{ ...arrow, getOpacity: getPressure }],
+    anchors: { artery: [48, 190], vein: [134, 218], resting: [100, 270], pressed: [300, 270] },
+    thumbnailCrop: createCrop([200, 152], 376),
   };
 }

@@ -3,7 +3,7 @@ import { scanColors } from '../drawing/paints';
 import { createCrop, createFullPanel, SCENE_BOUNDS } from '../drawing/scene';
 import type { Layer, Panel, ParametersOf, Rect, Scene } from '../drawing/scene';
 import { BREATH_PERIOD_MS } from '../drawing/timing';
-import { createOrientationMarker } from './annotations';
+import { CONVEX_MARKER, createOrientationMarker } from './annotations';
 import { createLungLayers, type LungImage } from './lungImage';
 import { createGrainPanel, createMModeLines, PLEURA_Y } from './mModeStrip';
 
@@ -18,16 +18,16 @@ const PATTERNS: Record<Parameters['bLines'], readonly [Pattern, Pattern]> = {
   none: [A_PATTERN, A_PATTERN],
   focal: [{ bLines: parsePoints('-0.42,0.05 -0.16,0.09 0.1,0.06 0.36,0.05') }, A_PATTERN],
   diffuse: [
-    { bLines: parsePoints('-0.7,0.05 -0.36,0.075 0,0.05 0.33,0.08 0.69,0.055') },
-    { bLines: parsePoints('-0.68,0.07 -0.31,0.05 0.03,0.08 0.38,0.05 0.7,0.065') },
+    { bLines: parsePoints('-0.72,0.04 -0.38,0.085 -0.02,0.035 0.3,0.095 0.69,0.055') },
+    { bLines: parsePoints('-0.68,0.08 -0.3,0.04 0.03,0.095 0.4,0.035 0.7,0.065') },
   ],
   patchy: [
-    { bLines: parsePoints('-0.74,0.1 -0.48,0.2 -0.2,0.06'), aLineSpan: [-0.05, 1] },
+    { bLines: parsePoints('-0.8,0.06 -0.52,0.2 -0.2,0.06'), aLineSpan: [-0.05, 1] },
     { bLines: parsePoints('-0.8,0.05 0.38,0.07 0.64,0.22'), aLineSpan: [-0.72, 0.28] },
   ],
 };
 
-const FULL_WINDOW_DEGREES = 19;
+const FULL_WINDOW_DEGREES = 17.5;
 const HALF_WINDOW_DEGREES = 14.5;
 const HALF_WIDTH = 196;
 const STRIP_TOP = 19;
@@ -39,7 +39,7 @@ function createImage(parameters: Parameters, sideIndex: 0 | 1, windowDegrees: nu
     pleuralMotion,
     pleura,
     windowDegrees,
-    seed: sideIndex + 2,
+
     ...PATTERNS[bLines][sideIndex],
   });
 }
@@ -60,8 +60,8 @@ function createLayout(parameters: Parameters): Layout {
     case 'image':
       return {
         panels: [createFullPanel('convex', createImage(parameters, 0, FULL_WINDOW_DEGREES))],
-        annotations: [createOrientationMarker([132, 10])],
-        anchors: { rib: [128, 76], pleura: [200, 66] },
+        annotations: [createOrientationMarker(CONVEX_MARKER)],
+        anchors: { rib: [132, 70], pleura: [200, 63] },
         thumbnailCrop: createCrop([200, 104], 170),
       };
     case 'bilateral':
@@ -88,8 +88,14 @@ function createLayout(parameters: Parameters): Layout {
       };
       return {
         panels: [createHalfPanel(parameters, 0), createGrainPanel(strip)],
-        annotations: [cursor, ...createMModeLines(strip, parameters.pleuralMotion)],
-        anchors: { rib: [40, 80], pleura: [100, 66], aLine: [100, 168], mMode: [300, 250] },
+        annotations: [cursor, ...createMModeLines(strip, parameters)],
+        anchors: {
+          rib: [40, 74],
+          pleura: [100, 63],
+          aLine: [100, 164],
+          mModeTitle: [300, 40],
+          mMode: [300, 250],
+        },
         thumbnailCrop: createCrop([212, 150], 360),
       };
     }
@@ -97,8 +103,8 @@ function createLayout(parameters: Parameters): Layout {
       const strip: Rect = { x: 12, y: STRIP_TOP, width: 376, height: STRIP_HEIGHT };
       return {
         panels: [createGrainPanel(strip)],
-        annotations: createMModeLines(strip, parameters.pleuralMotion),
-        anchors: { chestWall: [200, 50], pleura: [64, PLEURA_Y], mMode: [200, 182] },
+        annotations: createMModeLines(strip, parameters),
+        anchors: { chestWall: [200, 50], pleura: [64, PLEURA_Y - 16], mMode: [200, 182] },
         thumbnailCrop: createCrop([200, 100], 200),
       };
     }

@@ -4,7 +4,8 @@ import { createSoftStroke, getGray } from '../drawing/paints';
 import { createRandom } from '../drawing/random';
 import type { Contour, Layer, Panel, ParametersOf, Rect } from '../drawing/scene';
 import { createSweepBar } from './annotations';
-import { A_LINE_RADII, BEATS_PER_BREATH, getLungPoint, PLEURA_RADIUS } from './lungImage';
+import { A_LINE_RADII } from './lungImage';
+import { BEATS_PER_BREATH, getLungPoint, PLEURA_RADIUS } from './lungSurface';
 
 type PleuralMotion = ParametersOf<'lung'>['pleuralMotion'];
 
@@ -13,8 +14,8 @@ type Interval = readonly [start: number, end: number];
 
 /** The strip has the depth scale of the image beside it. */
 export const PLEURA_Y = CONVEX_FIELD.origin[1] + PLEURA_RADIUS;
-const LINE_BRIGHTNESSES = [10, 36, 54];
-const GRAIN_MAGNIFICATION = 1.5;
+const LINE_BRIGHTNESSES = [7, 34, 52];
+const GRAIN_MAGNIFICATION = 1.4;
 
 /** Returns the intervals in which nothing moves below the pleura, on the center line. */
 export function listMotionlessIntervals(pleuralMotion: PleuralMotion): Interval[] {
@@ -70,7 +71,10 @@ export function createGrainPanel(frame: Rect): Panel {
 }
 
 /** Returns the straight lines that motionless tissue draws, to be laid over the grain. */
-export function createMModeLines(frame: Rect, pleuralMotion: PleuralMotion): Layer[] {
+export function createMModeLines(
+  frame: Rect,
+  { pleuralMotion, bLines }: ParametersOf<'lung'>,
+): Layer[] {
   const bottomY = frame.y + frame.height;
   const chestWall: Rect = { ...frame, height: PLEURA_Y - frame.y };
   const motionlessAreas = listMotionlessIntervals(pleuralMotion).map(([start, end]): Rect => ({
@@ -82,10 +86,10 @@ export function createMModeLines(frame: Rect, pleuralMotion: PleuralMotion): Lay
   const areas = [chestWall, ...motionlessAreas];
 
   const getRandom = createRandom(21);
-  const rows = createList(Math.floor(frame.height / 3), (index) => ({
-    y: frame.y + index * 3,
-    height: getRandom(1, 2.8),
-    level: index % 2 === 0 ? 0 : Math.floor(getRandom(1, 2.8)),
+  const rows = createList(Math.floor(frame.height / 3.4), (index) => ({
+    y: frame.y + index * 3.4 + getRandom(0, 1),
+    height: getRandom(0.8, 3),
+    level: index % 2 === 0 && getRandom(0, 1) < 0.75 ? 0 : Math.floor(getRandom(1, 2.7)),
   }));
   const createStripes = (stripes: { y: number; height: number }[]): Contour[] =>
     areas.flatMap((area) =>
@@ -93,7 +97,7 @@ export function createMModeLines(frame: Rect, pleuralMotion: PleuralMotion): Lay
         .filter(({ y }) => y >= area.y && y < area.y + area.height)
         .map(({ y, height }) => createRectangle({ ...area, y, height })),
     );
-  const aLines = A_LINE_RADII.map((radius) => ({
+  const aLines = (bLines === 'none' ? A_LINE_RADII : []).map((radius) => ({
     y: CONVEX_FIELD.origin[1] + radius - 2,
     height: 4,
   }));

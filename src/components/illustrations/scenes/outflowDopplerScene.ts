@@ -15,12 +15,12 @@ const BASELINE_Y = 122;
 const CENTER_X = SPECTRUM_BOUNDS.x + SPECTRUM_BOUNDS.width / 2;
 
 /** All variants share both scales, so that their envelopes can be compared by eye. */
-export const UNITS_PER_SECOND = 150;
-export const UNITS_PER_CM_PER_SECOND = 1.22;
+export const UNITS_PER_SECOND = 190;
+export const UNITS_PER_CM_PER_SECOND = 1.2;
 
 const EJECTION_FRACTION_OF_BEAT = 0.38;
-const PRE_EJECTION_WIDTH = 8;
-const getEjectionShape = createArchShape(0.32, 0.95);
+const PRE_EJECTION_WIDTH = 11;
+const getEjectionShape = createArchShape(0.34, 0.9);
 const SHAPE_SAMPLE_COUNT = 40;
 
 /** Returns the wave of `width` whose area is `vtiCm`. */
@@ -42,10 +42,10 @@ export function createOutflowDopplerScene(parameters: ParametersOf<'outflowDoppl
   const { heartRateBpm, vtiCm, postChallengeVtiCm } = parameters;
   const hasChallenge = postChallengeVtiCm !== undefined;
   const beatWidth = (getBeatPeriodMs(heartRateBpm) / 1000) * UNITS_PER_SECOND;
-  const width = Math.max(38, beatWidth * EJECTION_FRACTION_OF_BEAT);
+  const width = beatWidth * EJECTION_FRACTION_OF_BEAT;
 
-  // The beats are symmetric about the center: two on each side of a challenge, or else three.
-  const beatCount = hasChallenge ? 4 : 3;
+  // The beats are symmetric about the center, which is a beat or else the time of the challenge.
+  const beatCount = hasChallenge ? 4 : 5;
   const firstStartX = CENTER_X - ((beatCount - 1) * beatWidth + width) / 2;
   const waves = createList(beatCount, (index) => {
     const startX = firstStartX + index * beatWidth;
@@ -61,7 +61,9 @@ export function createOutflowDopplerScene(parameters: ParametersOf<'outflowDoppl
       name: 'vtiTrace',
       curve: 'polyline',
       paints: [CALIPER_PAINT],
-      contours: waves.slice(1, -1).map((wave) => traceWave(wave, BASELINE_Y)),
+      contours: (hasChallenge ? waves.slice(1, 3) : waves.slice(2, 3)).map((wave) =>
+        traceWave(wave, BASELINE_Y),
+      ),
     },
   ];
   if (hasChallenge) {
@@ -92,7 +94,7 @@ export function createOutflowDopplerScene(parameters: ParametersOf<'outflowDoppl
     {
       annotations,
       anchors: { measurement: [CENTER_X, 107], before: [104, 107], after: [288, 107] },
-      thumbnailCrop: createCrop([CENTER_X, 192], 216),
+      thumbnailCrop: createCrop([CENTER_X, 192], 220),
     },
   );
 }

@@ -1,4 +1,4 @@
-import { CONVEX_FIELD, createArc, getBeamPoint } from '../drawing/fields';
+import { CONVEX_FIELD, getBeamPoint } from '../drawing/fields';
 import { createDash, parsePoints, translate } from '../drawing/geometry';
 import {
   createDepthGradient,
@@ -8,17 +8,17 @@ import {
   getGray,
 } from '../drawing/paints';
 import { createCrop, createFullPanel } from '../drawing/scene';
-import type { Contour, Layer, Point, Scene } from '../drawing/scene';
+import type { Contour, Gradient, Layer, Point, Scene } from '../drawing/scene';
 import { BREATH_PERIOD_MS, createTimingCurve, getInspiration } from '../drawing/timing';
-import { createCalipers, createOrientationMarker } from './annotations';
+import { CONVEX_MARKER, createCalipers, createOrientationMarker } from './annotations';
 import { createBackground, createBodyWall } from './tissue';
 
 const PARIETAL_PLEURA_RADIUS = 146;
-const LUNG_SURFACE: Point = [200, 156];
+const LUNG_SURFACE: Point = [200, 146];
 const INSPIRATORY_EXPANSION = 14;
 
-const EFFUSION = '90,40 200,40 300,50 336,130 330,200 290,256 200,250 60,220 40,140';
-const LUNG = '20,150 80,146 140,149 200,156 246,174 278,208 278,208 262,250 220,310 60,310';
+const EFFUSION = '56,220 84,140 134,82 200,62 262,78 312,130 344,214 200,280';
+const LUNG = '60,214 96,176 146,153 200,146 252,156 292,186 312,236 290,330 60,330';
 const AIR_POCKETS = '110,184 140,176 168,192 196,186 222,204 150,210 120,216 186,222';
 
 /** The calipers show only at end-expiration, when the separation is measured. */
@@ -35,20 +35,32 @@ export function createPleuralSeparationScene(): Scene {
     [230, getGray(58)],
     [CONVEX_FIELD.farRadius, getGray(26)],
   ]);
+  // A surface echoes most where the beam meets it at a right angle.
+  const pleura: Gradient = {
+    type: 'linear',
+    start: [50, 0],
+    end: [350, 0],
+    stops: [
+      [0, getGray(70), 0],
+      [0.5, getGray(100)],
+      [1, getGray(70), 0],
+    ],
+  };
   const layers: Layer[] = [
-    createBackground(CONVEX_FIELD, 40, 20),
+    createBackground(CONVEX_FIELD, 36, 18),
+    ...createBodyWall(CONVEX_FIELD, PARIETAL_PLEURA_RADIUS - 4),
     {
       name: 'effusion',
       curve: 'closedSpline',
-      paints: [...createSoftStroke(getGray(80), 8), ...createSoftFill(FLUID, 2)],
+      paints: [...createSoftStroke(pleura, 10), ...createSoftFill(FLUID, 2)],
       contours: [parsePoints(EFFUSION)],
     },
     {
       name: 'lung',
       curve: 'closedSpline',
       paints: [
-        { stroke: getGray(80), strokeWidth: 8, strokeOpacity: 0.25 },
-        { fill: lung, stroke: getGray(90), strokeWidth: 3 },
+        { stroke: pleura, strokeWidth: 9, strokeOpacity: 0.25 },
+        { fill: lung, stroke: pleura, strokeWidth: 3.5 },
       ],
       contours: expand([parsePoints(LUNG)]),
     },
@@ -60,15 +72,8 @@ export function createPleuralSeparationScene(): Scene {
         parsePoints(AIR_POCKETS).map((point, index) => createDash(point, 3 + (index % 3) * 3)),
       ),
     },
-    ...createBodyWall(CONVEX_FIELD, PARIETAL_PLEURA_RADIUS),
-    {
-      name: 'parietalPleura',
-      curve: 'openSpline',
-      paints: createSoftStroke(getGray(92), 3),
-      contours: [createArc(CONVEX_FIELD, -32, 32, PARIETAL_PLEURA_RADIUS)],
-    },
   ];
-  const separation = [getBeamPoint(CONVEX_FIELD, 0, PARIETAL_PLEURA_RADIUS + 2), LUNG_SURFACE];
+  const separation = [getBeamPoint(CONVEX_FIELD, 0, PARIETAL_PLEURA_RADIUS), LUNG_SURFACE];
   const calipers = createCalipers(() => separation).map((layer) => ({
     ...layer,
     getOpacity: getCaliperOpacity,
@@ -78,8 +83,8 @@ export function createPleuralSeparationScene(): Scene {
     periodMs: BREATH_PERIOD_MS,
     stillPhase: 0,
     panels: [createFullPanel('convex', layers)],
-    annotations: [createOrientationMarker([132, 10]), ...calipers],
-    anchors: { chestWall: [200, 38], effusion: [262, 112], lung: [160, 244] },
+    annotations: [createOrientationMarker(CONVEX_MARKER), ...calipers],
+    anchors: { chestWall: [200, 38], effusion: [250, 116], lung: [160, 244] },
     thumbnailCrop: createCrop([200, 124], 250),
   };
 }

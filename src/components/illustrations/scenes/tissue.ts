@@ -1,20 +1,24 @@
-import { createArc, createWedge, getBeamPoint, type FanField } from '../drawing/fields';
+import {
+  createArc,
+  createWedge,
+  getBeamPoint,
+  SECTOR_FIELD,
+  type FanField,
+} from '../drawing/fields';
 import { createList } from '../drawing/geometry';
 import { createDepthGradient, createSoftStroke, getGray } from '../drawing/paints';
 import { createRandom } from '../drawing/random';
-import type { Layer } from '../drawing/scene';
+import type { Gradient, GradientStop, Layer, Point } from '../drawing/scene';
 
-/** Fills `field` with tissue that darkens from `nearBrightness` to `farBrightness`. */
-export function createBackground(
-  field: FanField,
-  nearBrightness: number,
-  farBrightness: number,
-): Layer {
+/** Blood is darkest away from the clutter near a sector probe. */
+export const BLOOD = createDepthGradient(SECTOR_FIELD, [
+  [50, getGray(19)],
+  [115, getGray(7)],
+  [300, getGray(6)],
+]);
+
+function fillField(field: FanField, fill: Gradient): Layer {
   const { nearRadius, farRadius, halfAngleDegrees } = field;
-  const fill = createDepthGradient(field, [
-    [nearRadius, getGray(nearBrightness)],
-    [farRadius, getGray(farBrightness)],
-  ]);
   return {
     name: 'background',
     curve: 'polygon',
@@ -23,6 +27,29 @@ export function createBackground(
       createWedge(field, [-halfAngleDegrees, halfAngleDegrees], [nearRadius - 2, farRadius + 2]),
     ],
   };
+}
+
+/** Fills `field` with tissue that darkens from `nearBrightness` to `farBrightness`. */
+export function createBackground(
+  field: FanField,
+  nearBrightness: number,
+  farBrightness: number,
+): Layer {
+  const fill = createDepthGradient(field, [
+    [field.nearRadius, getGray(nearBrightness)],
+    [field.farRadius, getGray(farBrightness)],
+  ]);
+  return fillField(field, fill);
+}
+
+/** Fills a sector with tissue that is bright around `center` and fades into the lungs. */
+export function createMediastinum(center: Point): Layer {
+  const stops: GradientStop[] = [
+    [0.3, getGray(40)],
+    [0.55, getGray(24)],
+    [1, getGray(11)],
+  ];
+  return fillField(SECTOR_FIELD, { type: 'radial', center, radius: 200, stops });
 }
 
 /** Returns skin, fat and striated muscle from the probe face down to `radius`. */
@@ -63,7 +90,7 @@ export function createBodyWall(field: FanField, radius: number): Layer[] {
     {
       name: 'fasciae',
       curve: 'openSpline',
-      paints: createSoftStroke(getGray(82), 1.4, 0.75),
+      paints: createSoftStroke(getGray(88), 1.5, 0.6),
       contours: fasciae,
     },
     {

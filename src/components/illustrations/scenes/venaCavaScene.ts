@@ -10,6 +10,7 @@ import {
 } from '../drawing/geometry';
 import {
   createDepthGradient,
+  createRaggedFill,
   createSoftFill,
   createSoftStroke,
   FLUID,
@@ -17,7 +18,7 @@ import {
   OUTLINE_PAINT,
 } from '../drawing/paints';
 import { createCrop, createFullPanel } from '../drawing/scene';
-import type { Contour, Layer, ParametersOf, Scene } from '../drawing/scene';
+import type { Contour, Gradient, Layer, ParametersOf, Scene } from '../drawing/scene';
 import {
   BREATH_PERIOD_MS,
   createTimingCurve,
@@ -25,30 +26,37 @@ import {
   getContraction,
   memoizeByPhase,
 } from '../drawing/timing';
-import { createCalipers, createOrientationMarker } from './annotations';
-import { createBackground, createBodyWall } from './tissue';
+import { createCalipers, createOrientationMarker, SECTOR_MARKER } from './annotations';
+import { BLOOD, createBackground, createBodyWall } from './tissue';
 
 const UNITS_PER_MM = 1.9;
 const BEATS_PER_BREATH = 4;
 
 /** The axis of the vein, from the feet to the right atrium. */
-const AXIS = '20,196 80,194 135,190 185,187 228,186 262,184 290,180';
+const AXIS = '10,176 66,184 118,190 164,192 204,190 238,185 266,178';
 /** The index on the axis just below the hepatic vein, where the diameter is measured. */
-export const MEASUREMENT_INDEX = 3;
+const MEASUREMENT_INDEX = 3;
 /** The fraction of the inspiratory narrowing at each point. The diaphragm holds the end open. */
 const COMPLIANCES = [0.6, 0.75, 0.95, 1, 0.9, 0.45, 0.1];
 const RELATIVE_WIDTHS = [0.86, 0.92, 0.98, 1, 1.02, 1.08, 1.3];
 /** The fraction of the narrowing that comes from the anterior wall. */
 const ANTERIOR_SHARE = 0.7;
 
-const HEPATIC_VEIN = '168,92 192,116 218,144 244,168 268,182';
-const HEPATIC_BRANCH = '150,128 178,132 212,142';
+const HEPATIC_VEIN = '158,88 168,116 188,143 216,165 246,181';
+const HEPATIC_BRANCH = '132,122 156,128 184,141';
+const LIVER = '200,0 246,50 256,110 244,190 208,230 140,238 60,222 10,180 90,90';
+const DIAPHRAGM = ['236,44 251,84 252,124 244,162', '250,210 230,232 192,246 140,251 80,244'];
 const RIGHT_ATRIUM = {
-  diastole: '274,176 281,148 296,122 322,104 362,130 372,190 344,222 304,222 280,204',
-  systole: '274,176 278,144 291,116 318,96 366,126 380,192 350,230 304,227 279,206',
+  diastole: '250,176 258,148 272,130 304,128 334,156 338,196 314,220 280,220 256,204',
+  systole: '250,176 256,144 270,118 306,116 340,150 346,198 319,227 280,224 255,206',
 };
+const RIGHT_VENTRICLE = '266,112 264,84 280,60 340,90 352,142 326,130 298,114';
 
 const getSniff = createTimingCurve(`0,0 0.1,0 ${END_INSPIRATION},1 0.5,1 0.8,0 1,0`);
+
+function joinWalls([anterior, posterior]: readonly [Contour, Contour]): Contour {
+  return anterior.concat([...posterior].reverse());
+}
 
 export function createVenaCavaScene(parameters: ParametersOf<'venaCava'>): Scene {
   const { maxDiameterMm, minDiameterMm, hasCalipers } = parameters;
@@ -73,40 +81,57 @@ export function createVenaCavaScene(parameters: ParametersOf<'venaCava'>): Scene
   const atriumDiastole = parsePoints(RIGHT_ATRIUM.diastole);
   const atriumSystole = parsePoints(RIGHT_ATRIUM.systole);
   const liver = createDepthGradient(SECTOR_FIELD, [
-    [40, getGray(50)],
-    [180, getGray(47)],
-    [260, getGray(40)],
+    [40, getGray(52)],
+    [180, getGray(50)],
+    [260, getGray(42)],
   ]);
 
+  const diaphragm: Gradient = {
+    type: 'linear',
+    start: [80, 0],
+    end: [240, 0],
+    stops: [
+      [0, getGray(70), 0],
+      [1, getGray(100)],
+    ],
+  };
+
   const layers: Layer[] = [
-    createBackground(SECTOR_FIELD, 40, 20),
+    createBackground(SECTOR_FIELD, 52, 22),
     {
       name: 'liver',
       curve: 'closedSpline',
       paints: createSoftFill(liver, 8),
-      contours: [parsePoints('200,0 290,70 282,130 268,200 226,232 150,238 60,226 10,190 90,90')],
+      contours: [parsePoints(LIVER)],
     },
     ...createBodyWall(SECTOR_FIELD, 40),
     {
       name: 'diaphragm',
       curve: 'openSpline',
-      paints: createSoftStroke(getGray(92), 4.5),
-      contours: ['270,62 279,96 276,130 268,166', '272,208 250,232 208,247 150,254 84,252'].map(
-        parsePoints,
-      ),
+      paints: [
+        { stroke: diaphragm, strokeWidth: 16, strokeOpacity: 0.15 },
+        ...createSoftStroke(diaphragm, 4.5),
+      ],
+      contours: DIAPHRAGM.map(parsePoints),
     },
     {
       name: 'portalVeins',
       curve: 'closedSpline',
-      paints: [...createSoftStroke(getGray(88), 4), ...createSoftFill(FLUID, 1)],
-      contours: [createEllipse([112, 146], 12, 7.5, -20), createEllipse([218, 84], 4.5, 2.5, 15)],
+      paints: [...createSoftStroke(getGray(92), 5.5, 0.7), ...createSoftFill(FLUID, 1)],
+      contours: [createEllipse([106, 148], 10, 5.5, -15), createEllipse([212, 96], 4, 1.8, 15)],
+    },
+    {
+      name: 'rightVentricle',
+      curve: 'closedSpline',
+      paints: createRaggedFill(BLOOD),
+      contours: [parsePoints(RIGHT_VENTRICLE)],
     },
     {
       name: 'rightAtrium',
       curve: 'closedSpline',
       paints: [
-        { stroke: getGray(72), strokeWidth: 11, strokeOpacity: 0.7 },
-        { fill: FLUID, stroke: FLUID, strokeWidth: 3, strokeOpacity: 0.5 },
+        { stroke: getGray(85), strokeWidth: 11, strokeOpacity: 0.55 },
+        ...createRaggedFill(BLOOD),
       ],
       contours: (phase) => [
         interpolateContour(atriumDiastole, atriumSystole, getContraction(phase)),
@@ -122,30 +147,30 @@ export function createVenaCavaScene(parameters: ParametersOf<'venaCava'>): Scene
     {
       name: 'veins',
       curve: 'closedSpline',
-      paints: createSoftFill(FLUID, 1.2),
+      paints: createSoftFill(BLOOD, 1.6),
       contours: (phase) => {
-        const [anterior, posterior] = getWalls(phase);
         const size = radius * interpolate(1, 1 - maxNarrowing * 0.6, getSniff(phase));
         return [
-          anterior.concat([...posterior].reverse()),
+          joinWalls(getWalls(phase)),
           createRibbon(
             hepaticVein,
-            [0.02, 0.17, 0.3, 0.4, 0.5].map((width) => width * size),
+            [0.06, 0.18, 0.29, 0.36, 0.45].map((width) => width * size),
           ),
           createRibbon(
             hepaticBranch,
-            [0.01, 0.1, 0.17].map((width) => width * size),
+            [0.02, 0.08, 0.13].map((width) => width * size),
           ),
         ];
       },
     },
   ];
 
+  const [anterior, posterior] = getWalls(END_INSPIRATION);
   const inspiratoryOutline: Layer = {
     name: 'inspiratoryOutline',
-    curve: 'openSpline',
+    curve: 'polygon',
     paints: [OUTLINE_PAINT],
-    contours: getWalls(END_INSPIRATION).map((wall) => wall.slice(1, -1)),
+    contours: [joinWalls([anterior.slice(2, -1), posterior.slice(2, -1)])],
     form: 'still',
   };
   const getDiameter = (phase: number): Contour =>
@@ -156,15 +181,15 @@ export function createVenaCavaScene(parameters: ParametersOf<'venaCava'>): Scene
     stillPhase: 0,
     panels: [createFullPanel('sector', layers)],
     annotations: [
-      createOrientationMarker([232, 12]),
+      createOrientationMarker(SECTOR_MARKER),
       ...(hasCalipers ? createCalipers(getDiameter) : [inspiratoryOutline]),
     ],
     anchors: {
       liver: [200, 62],
-      venaCava: [62, 196],
-      rightAtrium: [322, 178],
-      hepaticVein: [236, 110],
+      venaCava: [70, 184],
+      rightAtrium: [296, 176],
+      hepaticVein: [206, 112],
     },
-    thumbnailCrop: createCrop([208, 172], 230),
+    thumbnailCrop: createCrop([184, 176], 220),
   };
 }
