@@ -76,7 +76,7 @@ function drawChart(algorithm: Algorithm): string {
 function describeStep(content: Content, step: StepNode): string {
   return joinBlocks(
     `#### ${step.title}: ${step.prompt}`,
-    `${step.hint} (${formatSources(content, step.sourceIds)})`,
+    formatTitledList(`Hints (${formatSources(content, step.sourceIds)})`, step.hint.split('\n')),
     formatTitledList('Causes', step.causes ?? []),
     formatTable(
       ['Answer', 'Meaning', 'Findings', 'Filled by calculator band'],
