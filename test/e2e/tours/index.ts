@@ -2,7 +2,9 @@ import { runDyspneaTour, runMixedShockTour, runShockTour } from './algorithmsTou
 import { runCalculatorsTour } from './calculatorsTour';
 import { runHistoryTour } from './historyTour';
 import { runIllustrationsTour } from './illustrationsTour';
+import { runLicensesTour } from './licensesTour';
 import { runPracticeTour } from './practiceTour';
+import { runProbePositionsTour } from './probePositionsTour';
 import { runReferenceTour } from './referenceTour';
 import { runSettingsTour } from './settingsTour';
 import { runStartupTour } from './startupTour';
@@ -12,9 +14,11 @@ export const TOURS = {
   shock: runShockTour,
   'mixed-shock': runMixedShockTour,
   dyspnea: runDyspneaTour,
+  'probe-positions': runProbePositionsTour,
   calculators: runCalculatorsTour,
   history: runHistoryTour,
   settings: runSettingsTour,
+  licenses: runLicensesTour,
   reference: runReferenceTour,
   illustrations: runIllustrationsTour,
   practice: runPracticeTour,
