@@ -14,6 +14,8 @@ interface FittedSceneProps {
   isPaused: boolean;
   hasLabels: boolean;
   isConcealed?: boolean;
+  /** Replaces the labels of the definition, also when `isConcealed`. */
+  labels?: Record<string, string>;
 }
 
 /** Centers the largest 4:3 scene that fits in its parent. */
@@ -22,10 +24,14 @@ export function FittedScene({
   isPaused,
   hasLabels,
   isConcealed = false,
+  labels,
 }: FittedSceneProps): ReactElement {
   const { definition, scene } = useIllustration(illustrationId);
   const [width, setWidth] = useState(0);
   const phase = usePhaseClock(scene.periodMs, isPaused || width === 0);
+
+  const visibleLabels = labels ?? (hasLabels && !isConcealed ? definition.labels : {});
+  const movingForm = hasLabels ? 'moving' : 'decorative';
 
   function fitWidth({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     setWidth(Math.floor(Math.min(layout.width, layout.height * SCENE_ASPECT_RATIO)));
@@ -45,12 +51,10 @@ export function FittedScene({
             sceneKey={illustrationId}
             scene={scene}
             width={width}
-            form={isPaused ? 'still' : 'moving'}
+            form={isPaused ? 'still' : movingForm}
             phase={isPaused ? scene.stillPhase : phase}
           />
-          {hasLabels && !isConcealed && (
-            <SceneLabels labels={definition.labels} anchors={scene.anchors} sceneWidth={width} />
-          )}
+          <SceneLabels labels={visibleLabels} anchors={scene.anchors} sceneWidth={width} />
         </View>
       )}
     </View>

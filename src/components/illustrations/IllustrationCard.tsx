@@ -1,18 +1,27 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE } from '../../../components';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MIN_TOUCH_SIZE, useLayoutScale } from '../../../components';
 import { FittedScene, SCENE_ASPECT_RATIO } from './FittedScene';
 import { ScanPanel } from './ScanPanel';
 import { useIllustration } from './useIllustration';
 import { usePause } from './usePause';
 
-const MIN_FLEXIBLE_HEIGHT = 170;
 const SCENE_MARGIN = 6;
+const MIN_SCENE_HEIGHT = 150;
+
+/** In a window shorter than this, at 100% text, a step scrolls anyway and its scene is larger. */
+const SCROLLING_WINDOW_HEIGHT = 700;
+const MIN_SCROLLING_SCENE_HEIGHT = 200;
+
+/** In a window narrower than this, at 100% text, the controls reach the apex of a sector. */
+const NARROW_WINDOW_WIDTH = 370;
 
 interface IllustrationCardProps {
   illustrationId: string;
   /** Hides everything that names the finding. */
   isConcealed?: boolean;
+  /** Label text by anchor name. Replaces the illustration's own, also when `isConcealed`. */
+  labels?: Record<string, string>;
   /** Fills the remaining height of the parent. */
   isFlexible?: boolean;
   /** Controls for the top corners, at most 48 points high. */
@@ -22,14 +31,22 @@ interface IllustrationCardProps {
 export function IllustrationCard({
   illustrationId,
   isConcealed = false,
+  labels,
   isFlexible = false,
   children,
 }: IllustrationCardProps): ReactElement {
   const { definition, scene } = useIllustration(illustrationId);
   const pauseState = usePause();
+  const { width, height } = useWindowDimensions();
+  const { scale } = useLayoutScale();
+
   const hasControls = Children.toArray(children).length > 0;
   // Only a sector leaves the top corners empty.
-  const isBelowControls = hasControls && scene.panels[0]?.overlayName !== 'sector';
+  const hasFreeCorners =
+    scene.panels[0]?.overlayName === 'sector' && width / scale >= NARROW_WINDOW_WIDTH;
+  const marginTop = hasControls && !hasFreeCorners ? MIN_TOUCH_SIZE - SCENE_MARGIN : SCENE_MARGIN;
+  const minHeight =
+    height / scale < SCROLLING_WINDOW_HEIGHT ? MIN_SCROLLING_SCENE_HEIGHT : MIN_SCENE_HEIGHT;
 
   return (
     <ScanPanel
@@ -38,18 +55,20 @@ export function IllustrationCard({
         isConcealed ? undefined : definition.caption,
         pauseState.isPaused ? definition.stillLegend : undefined,
       ]}
-      style={isFlexible ? styles.flexiblePanel : undefined}
+      style={isFlexible ? styles.flexible : undefined}
     >
       <View
         style={[
-          isFlexible ? styles.flexibleScene : styles.fixedScene,
-          { paddingTop: isBelowControls ? MIN_TOUCH_SIZE - SCENE_MARGIN : SCENE_MARGIN },
+          styles.scene,
+          { marginTop },
+          isFlexible ? [styles.flexible, { minHeight }] : styles.fixed,
         ]}
       >
         <FittedScene
           illustrationId={illustrationId}
           isPaused={pauseState.isPaused}
           isConcealed={isConcealed}
+          labels={labels}
           hasLabels
         />
       </View>
@@ -59,8 +78,8 @@ export function IllustrationCard({
 }
 
 const styles = StyleSheet.create({
-  flexiblePanel: { flex: 1, minHeight: MIN_FLEXIBLE_HEIGHT },
-  flexibleScene: { flex: 1, paddingHorizontal: SCENE_MARGIN },
-  fixedScene: { width: '100%', aspectRatio: SCENE_ASPECT_RATIO, paddingHorizontal: SCENE_MARGIN },
+  scene: { paddingHorizontal: SCENE_MARGIN },
+  flexible: { flexGrow: 1 },
+  fixed: { width: '100%', aspectRatio: SCENE_ASPECT_RATIO },
   controls: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
 });

@@ -23,7 +23,7 @@ export function ScanPanel({
 }: ScanPanelProps): ReactElement {
   return (
     <ScanTheme>
-      <View style={[styles.panel, style]}>
+      <View accessibilityIgnoresInvertColors style={[styles.panel, style]}>
         {children}
         <Text
           variant="caption"

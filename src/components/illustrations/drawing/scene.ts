@@ -50,11 +50,12 @@ export interface Layer {
   getOpacity?: (phase: number) => number;
   /** How often a moving layer repeats in one period of the scene. Defaults to 1. */
   cycleCount?: number;
-  /** Limits the layer to the moving or the still form of the scene. */
+  /** Limits the layer to one form of the scene. */
   form?: SceneForm;
 }
 
-export type SceneForm = 'moving' | 'still';
+/** The decorative form moves, and has neither the readouts of `moving` nor the marks of `still`. */
+export type SceneForm = 'moving' | 'still' | 'decorative';
 
 export type OverlayName = 'sector' | 'convex' | 'linear' | 'trace';
 

@@ -42,7 +42,7 @@ function PanelView({ panel, crop, scale, children }: PanelViewProps): ReactEleme
         source={OVERLAY_IMAGES[overlayName]}
         resizeMode="stretch"
         fadeDuration={0}
-        accessibilityIgnoresInvertColors
+
         onLoadEnd={() => setIsOverlayLoaded(true)}
         style={getPosition(SCENE_BOUNDS, viewBox, (scale * frame.width) / viewBox.width)}
       />
@@ -71,7 +71,11 @@ export function SceneView({
 }: SceneViewProps): ReactElement {
   const scale = width / crop.width;
   return (
-    <View aria-hidden style={[styles.clipped, { width, height: crop.height * scale }]}>
+    <View
+      aria-hidden
+      accessibilityIgnoresInvertColors
+      style={[styles.clipped, { width, height: crop.height * scale }]}
+    >
       {scene.panels.map((panel, index) => (
         <PanelView key={`${index}-${panel.overlayName}`} panel={panel} crop={crop} scale={scale}>
           <LayerCanvas

@@ -117,7 +117,9 @@ export function createHeartModel(parameters: Parameters): (state: HeartState) =>
   });
 
   const right = RIGHT_VENTRICLES[parameters.rightVentricle];
-  const shiftX = isRightDilated ? 0 : getPoint(outerDiastole, 2)[0] - REFERENCE_SEPTUM_X;
+  const septumShiftX = isRightDilated ? 0 : getPoint(outerDiastole, 2)[0] - REFERENCE_SEPTUM_X;
+  // An underfilled heart has a narrow right ventricle too.
+  const shiftX = septumShiftX + (parameters.leftVentricle === 'hyperdynamic' ? 5 : 0);
   const rightDiastole = translate(parsePoints(right.diastole), shiftX, 0);
   const rightSystole = translate(parsePoints(right.systole), shiftX, 0);
   const collapsedFreeWall = parsePoints(COLLAPSED_FREE_WALL);
