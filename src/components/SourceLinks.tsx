@@ -40,5 +40,12 @@ export function SourceLinks({ sourceIds }: { sourceIds: readonly string[] }): Re
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: 44, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  link: {
+    minHeight: 44,
+    maxWidth: '100%',
+    paddingVertical: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
 });

@@ -25,7 +25,7 @@ export function NormalValueRow({ normalValue }: { normalValue: NormalValue }): R
   const generalRange = normalValue.ranges.find((range) => !range.label);
   const labeledRanges = normalValue.ranges.filter((range) => range.label);
   return (
-    <YStack paddingHorizontal={16} paddingTop={14} paddingBottom={2}>
+    <YStack testID="normal-value" paddingHorizontal={16} paddingTop={14} paddingBottom={2}>
       <YStack gap={4}>
         <RangeLine range={generalRange && formatRange(normalValue, generalRange, diameterUnit)}>
           <Text weight="semibold" flexShrink={1}>

@@ -8,6 +8,7 @@ import {
   SCREEN_PADDING,
   Text,
   Touchable,
+  useLayoutScale,
   XStack,
   YStack,
 } from '../../../components';
@@ -23,10 +24,11 @@ import { paginateColumns } from '../../services/reference/paginateColumns';
 import { ColumnMeasurer } from './ColumnMeasurer';
 import { CellText, ColumnHeading } from './ComparisonText';
 
-const ROW_PADDING = 9;
-const CELL_PADDING = 3;
+const ROW_PADDING = 12;
+/** At 100% text size. The gap after the last column is part of the row padding. */
+const COLUMN_GAP = 6;
 /** The screen padding, card border and row padding on both sides of the cells. */
-const TABLE_INSET = 2 * (SCREEN_PADDING + 1 + ROW_PADDING);
+const TABLE_INSET = 2 * (SCREEN_PADDING + 1 + ROW_PADDING) - COLUMN_GAP;
 
 type MeasuredColumn = ComparisonColumn & { width: number };
 
@@ -38,7 +40,7 @@ interface ComparisonRowProps {
 }
 
 function getCellStyle({ width }: MeasuredColumn): ViewStyle {
-  return { width, flexGrow: 1, paddingHorizontal: CELL_PADDING };
+  return { width, flexGrow: 1, paddingRight: COLUMN_GAP };
 }
 
 function ComparisonRow({ name, rowIndex, columns, onPress }: ComparisonRowProps): ReactElement {
@@ -52,8 +54,12 @@ function ComparisonRow({ name, rowIndex, columns, onPress }: ComparisonRowProps)
     ({ column, text, isKey }) => `${column.name}: ${text}${isKey ? ', key finding' : ''}`,
   );
   return (
-    <Touchable aria-label={[name, ...findings].join('. ')} onPress={onPress} style={styles.row}>
-      <XStack alignItems="center" paddingLeft={CELL_PADDING}>
+    <Touchable
+      aria-label={[name, ...findings].join('. ')}
+      onPress={onPress}
+      style={styles.rowPadding}
+    >
+      <XStack alignItems="center" paddingBottom={2}>
         <Text weight="semibold" flex={1}>
           {name}
         </Text>
@@ -87,12 +93,13 @@ export function ComparisonTable({
   onOpenProfile,
 }: ComparisonTableProps): ReactElement {
   const { profiles } = useContent();
+  const { scale } = useLayoutScale();
   const [viewportWidth, setViewportWidth] = useState(Infinity);
   const [textWidthByName, setTextWidthByName] = useState<Record<string, number>>({});
   const [selectedPageIndex, setSelectedPageIndex] = useState(0);
   const columns = listComparisonColumns(comparison).map((column) => ({
     ...column,
-    width: (textWidthByName[column.name] ?? 0) + 2 * CELL_PADDING,
+    width: (textWidthByName[column.name] ?? 0) + COLUMN_GAP * scale,
   }));
   const pages = paginateColumns(columns, viewportWidth - TABLE_INSET);
   const pageIndex = Math.min(selectedPageIndex, pages.length - 1);
@@ -126,11 +133,7 @@ export function ComparisonTable({
       </YStack>
       <YStack aria-hidden backgroundColor="$background">
         <GroupedCell isFirst isLast={false}>
-          <XStack
-            backgroundColor="$surfaceMuted"
-            paddingHorizontal={ROW_PADDING}
-            paddingVertical={10}
-          >
+          <XStack backgroundColor="$surfaceMuted" style={styles.rowPadding}>
             {visibleColumns.map((column) => (
               <View key={column.name} style={getCellStyle(column)}>
                 <ColumnHeading text={column.name} />
@@ -161,5 +164,9 @@ export function ComparisonTable({
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 2, paddingHorizontal: ROW_PADDING, paddingVertical: 10 },
+  rowPadding: {
+    paddingLeft: ROW_PADDING,
+    paddingRight: ROW_PADDING - COLUMN_GAP,
+    paddingVertical: 10,
+  },
 });

@@ -25,7 +25,7 @@ function GlossaryHeader(): ReactElement {
         />
         <ListRow
           title="Sources"
-          subtitle="Guidelines and studies in full"
+          subtitle="Guidelines and studies"
           leading={<IconTile icon={Library} />}
           onPress={() => navigation.navigate('Sources')}
         />

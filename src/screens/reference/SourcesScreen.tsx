@@ -27,7 +27,7 @@ export function SourcesScreen(): ReactElement {
       <GroupedList
         header={
           <YStack gap={12} paddingTop={4}>
-            <Text paddingHorizontal={4}>{manifest.guidelineCitation}</Text>
+            <Text variant="secondary">{manifest.guidelineCitation}</Text>
             <Callout
               tone="warning"
               icon={Info}

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, Text, Touchable, YStack } from '../../../components';
+import { Icon, Text, Touchable, useLayoutScale, YStack } from '../../../components';
 import type { GlossaryTerm } from '../../services/content/schemas/referenceCollections';
 
 interface TermRowProps {
@@ -16,6 +16,7 @@ export const TermRow = memo(function TermRow({
   isTruncated = false,
   onPress,
 }: TermRowProps): ReactElement {
+  const { isStacked } = useLayoutScale();
   return (
     <Touchable onPress={() => onPress(term)} style={styles.row}>
       <YStack flex={1} gap={2}>
@@ -29,7 +30,7 @@ export const TermRow = memo(function TermRow({
           {term.definition}
         </Text>
       </YStack>
-      <Icon icon={ChevronRight} size={20} />
+      {!isStacked && <Icon icon={ChevronRight} size={20} />}
     </Touchable>
   );
 });

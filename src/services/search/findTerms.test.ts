@@ -11,6 +11,10 @@ test('lists a term once under all its names', () => {
   expect(findLabels('LVEF, or ejection fraction', 'Low LVEF')).toEqual(['LVEF']);
 });
 
+test('labels a term with its abbreviation when any text uses it', () => {
+  expect(findLabels('Inferior vena cava', 'Is the IVC small?')).toEqual(['IVC']);
+});
+
 test('labels a synonym with the full term', () => {
   expect(findLabels('Do a leg raise')).toEqual(['Passive leg raise']);
 });

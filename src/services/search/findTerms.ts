@@ -52,7 +52,9 @@ export function findTerms(content: Content, texts: readonly string[]): TermMatch
             words.every((word, offset) => word === textWords[wordIndex + offset]) &&
             (!ACRONYM.test(name) || text.includes(name)),
         );
-      if (match && !matchByTermId.has(match.term.id)) matchByTermId.set(match.term.id, match);
+      if (match && (match.name === match.term.abbreviation || !matchByTermId.has(match.term.id))) {
+        matchByTermId.set(match.term.id, match);
+      }
       wordIndex += match?.words.length ?? 1;
     }
   }

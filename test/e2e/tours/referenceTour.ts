@@ -1,16 +1,10 @@
 import type { Page } from '@playwright/test';
 import { goBack, openApp, openTab, pressButton } from '../support/actions';
+import { enterQuery, selectOption } from '../support/referenceActions';
+import { answerSteps, dismissAlert, jumpToBlock, startRun } from '../support/runActions';
 import type { Tour } from '../support/tour';
 
 type Capture = Parameters<Tour>[1];
-
-async function enterQuery(page: Page, query: string) {
-  await page.getByRole('searchbox').fill(query);
-}
-
-async function selectOption(page: Page, name: string | RegExp) {
-  await page.getByRole('radio', { name, exact: true }).click();
-}
 
 async function closeSheet(page: Page) {
   await page.getByRole('button', { name: 'Close' }).last().click();
@@ -76,6 +70,26 @@ async function visitTables(page: Page, capture: Capture) {
   await goBack(page);
   await pressButton(page, /^Sources/);
   await capture('sources');
+  await goBack(page);
+}
+
+async function visitProfileFromResult(page: Page, capture: Capture) {
+  await openTab(page, 'Algorithms');
+  await startRun(page, 'Shock');
+  await pressButton(page, 'How to scan');
+  await pressButton(page, 'Define IVC');
+  await capture('term-in-step');
+  await closeSheet(page);
+  await closeSheet(page);
+
+  await jumpToBlock(page, 'Obstruction');
+  await answerSteps(page, 'None or small', 'Sliding, dry lungs', 'Yes');
+  await dismissAlert(page);
+  await pressButton(page, 'Result');
+  await pressButton(page, 'Management of LVOT obstruction');
+  await capture('profile-from-result');
+  await pressButton(page, /^Cardiogenic shock/);
+  await capture('profile-withheld-advice');
 }
 
 export const runReferenceTour: Tour = async (page, capture) => {
@@ -83,4 +97,5 @@ export const runReferenceTour: Tour = async (page, capture) => {
   await visitProfiles(page, capture);
   await visitGlossary(page, capture);
   await visitTables(page, capture);
+  await visitProfileFromResult(page, capture);
 };
