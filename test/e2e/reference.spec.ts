@@ -18,6 +18,12 @@ test('acceptance check 10: offline, every tab, calculator and search works', asy
   context.on('request', (request) => requestOrigins.add(new URL(request.url()).origin));
   await openApp(page);
   await context.setOffline(true);
+  // A phone reads images from the app package, but the preview loads each one on first use. The
+  // test runner supplies those, and every other request fails.
+  await context.route(
+    (url) => url.origin === baseURL && /^\/assets\/.*\.png/.test(url.pathname + url.search),
+    async (route) => route.fulfill({ response: await route.fetch() }),
+  );
 
   for (const { name, values, checkedLabels, expectedResult } of CALCULATOR_EXAMPLES) {
     await openCalculator(page, name);
@@ -46,6 +52,7 @@ test('acceptance check 10: offline, every tab, calculator and search works', asy
   await expect(page.getByRole('heading', { name: 'No clear pattern' })).toBeVisible();
 
   expect([...requestOrigins]).toEqual([baseURL]);
+  await context.unrouteAll({ behavior: 'wait' });
 });
 
 test('acceptance check 11: a search for TAPSE shows its definition', async ({ page }) => {
