@@ -73,8 +73,7 @@ export function TextField({
 const styles = StyleSheet.create({
   input: {
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 14,
-    paddingVertical: 12,
+    padding: 12,
     borderWidth: 1.5,
     borderRadius: CONTROL_RADIUS,
   },

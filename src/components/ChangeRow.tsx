@@ -1,7 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, XStack, YStack } from '../../components';
+import { Icon, Text, XStack } from '../../components';
 
 interface ChangeRowProps {
   label: string;
@@ -31,20 +31,26 @@ export function ChangeRow({
       <Text variant="secondary" color="textMuted">
         {label}
       </Text>
-      <XStack flexWrap="wrap" alignItems="center" columnGap={8}>
-        <Text flexShrink={1}>{earlier}</Text>
-        <XStack alignItems="center" gap={8} flexShrink={1}>
-          <Icon icon={ArrowRight} size={16} />
-          <YStack flexShrink={1}>
+      {isPresent && current === earlier ? (
+        <Text>
+          {current}
+          <Text color="textMuted"> · same</Text>
+        </Text>
+      ) : (
+        <XStack flexWrap="wrap" alignItems="center" columnGap={8}>
+          <Text flexShrink={1}>{earlier}</Text>
+          <XStack alignItems="center" gap={8} flexShrink={1}>
+            <Icon icon={ArrowRight} size={16} />
             <Text
-              weight={isPresent && current !== earlier ? 'semibold' : 'regular'}
+              flexShrink={1}
+              weight={isPresent ? 'semibold' : 'regular'}
               color={isPresent ? 'text' : 'textMuted'}
             >
               {current}
             </Text>
-          </YStack>
+          </XStack>
         </XStack>
-      </XStack>
+      )}
     </View>
   );
 }

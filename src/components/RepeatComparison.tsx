@@ -65,7 +65,7 @@ export function RunComparison({
         />
       )}
       {calculationComparisons.map(({ id, calculatorName, measurements }) => (
-        <Section key={id} title={`${calculatorName}, earlier and this time`}>
+        <Section key={id} title={calculatorName}>
           <RowGroup>{renderMeasurementRows(measurements, diameterUnit)}</RowGroup>
         </Section>
       ))}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { GroupedCell, LIST_CONTENT_STYLE, SectionHeader, YStack } from '../../../components';
@@ -41,6 +42,7 @@ function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
 }
 
 export function HistoryList({ keys }: { keys: readonly string[] }): ReactElement {
+  const navigation = useNavigation();
   const historyStore = useHistoryStore();
   const currentTime = useCurrentTime(DAY_TITLE_REFRESH_MS);
   const [pageCount, setPageCount] = useState(1);
@@ -50,8 +52,9 @@ export function HistoryList({ keys }: { keys: readonly string[] }): ReactElement
   }, [historyStore, keys, pageCount, currentTime]);
 
   // FlashList calls this again after each change of `data`, so the last page must change nothing.
+  // A hidden list can have no height, which also counts as its end.
   function loadNextPage(): void {
-    if (items.length < keys.length) setPageCount(pageCount + 1);
+    if (items.length < keys.length && navigation.isFocused()) setPageCount(pageCount + 1);
   }
 
   return (

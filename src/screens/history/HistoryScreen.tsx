@@ -48,8 +48,8 @@ export function HistoryScreen(): ReactElement {
       ) : (
         <EmptyState
           icon={Funnel}
-          title="None of this type"
-          message="Your saved assessments are all of other types."
+          title="Nothing of this type"
+          message="Choose another type, or show everything that you have saved."
         >
           <Button
             label="Show all"

@@ -8,6 +8,7 @@ import {
   Text,
   useShowToast,
 } from '../../../components';
+import { ResetPracticeRow } from '../../components/ResetPracticeRow';
 import { useContent, useServices, useSettings, useSettingsStore } from '../../hooks/appState';
 import type { Settings } from '../../services/settings/settings';
 import type { ScreenProps } from '../navigation/rootStack';
@@ -77,6 +78,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       </Section>
       <Section title="Your data">
         <RowGroup>
+          <ResetPracticeRow />
           <DeleteHistoryRow />
         </RowGroup>
       </Section>

@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Card,
@@ -10,6 +10,7 @@ import {
   MIN_TOUCH_SIZE,
   Text,
   Touchable,
+  useAnnouncement,
   XStack,
   YStack,
 } from '../../../components';
@@ -25,6 +26,14 @@ interface TextSizeControlProps {
 /** A stepper over `TEXT_SCALES`, above a sample that shows the size at once. */
 export function TextSizeControl({ textScale, onChange }: TextSizeControlProps): ReactElement {
   const scaleIndex = TEXT_SCALES.indexOf(textScale);
+  const percentage = `${Math.round(textScale * 100)}%`;
+  const [wasPressed, setWasPressed] = useState(false);
+  useAnnouncement(wasPressed ? `Text size ${percentage}` : undefined);
+
+  function selectScale(nextScale: TextScale): void {
+    setWasPressed(true);
+    onChange(nextScale);
+  }
 
   function renderStepButton(label: string, icon: LucideIcon, indexOffset: number): ReactElement {
     const nextScale = TEXT_SCALES[scaleIndex + indexOffset];
@@ -32,7 +41,7 @@ export function TextSizeControl({ textScale, onChange }: TextSizeControlProps): 
       <Touchable
         aria-label={label}
         disabled={nextScale === undefined}
-        onPress={() => nextScale && onChange(nextScale)}
+        onPress={() => nextScale && selectScale(nextScale)}
         style={nextScale === undefined && styles.disabled}
       >
         <IconTile icon={icon} size={MIN_TOUCH_SIZE} tone={nextScale ? 'accent' : 'neutral'} />
@@ -44,8 +53,8 @@ export function TextSizeControl({ textScale, onChange }: TextSizeControlProps): 
     <Card>
       <XStack alignItems="center" padding={12} gap={12}>
         {renderStepButton('Smaller text', Minus, -1)}
-        <Text aria-live="polite" variant="headline" isTabular flex={1} textAlign="center">
-          {Math.round(textScale * 100)}%
+        <Text variant="headline" isTabular flex={1} textAlign="center">
+          {percentage}
         </Text>
         {renderStepButton('Larger text', Plus, 1)}
       </XStack>

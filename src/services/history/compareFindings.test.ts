@@ -56,6 +56,12 @@ describe('compareProfiles', () => {
     expect(compareProfiles(predecessor, result).unconfirmedNames).toEqual(['Tamponade']);
   });
 
+  test('a follow-up that no longer applies does not leave a profile unconfirmed', () => {
+    const result = buildResult({ likely: [] });
+    const steps = [...predecessor.steps, buildStep('leg_raise', 'responsive')];
+    expect(compareProfiles({ ...predecessor, steps }, result).unconfirmedNames).toEqual([]);
+  });
+
   test('a profile that is gone after a full reassessment is not unconfirmed', () => {
     const result = buildResult({ likely: [], steps: [buildStep('pericardium', 'none')] });
     expect(compareProfiles(predecessor, result).unconfirmedNames).toEqual([]);

@@ -14,7 +14,7 @@ export interface FindingComparison {
 export interface ProfileComparison {
   earlierNames: string[];
   currentNames: string[];
-  /** Earlier likely profiles that are no longer listed while some steps were not reassessed. */
+  /** Earlier likely profiles that are no longer listed while a step assessed then is skipped. */
   unconfirmedNames: string[];
 }
 
@@ -56,8 +56,9 @@ export function compareFindings(
 /** Compares all likely profiles, so that one that only lost first rank does not read as resolved. */
 export function compareProfiles(predecessor: Predecessor, result: RunResult): ProfileComparison {
   const currentIds = result.likely.map(({ profileId }) => profileId);
-  const isIncomplete = compareFindings(predecessor.steps, result.steps).some(
-    ({ status }) => status === 'notReassessed',
+  // A follow-up that no longer applies is absent from `result.steps`, and was not skipped.
+  const isIncomplete = result.steps.some(
+    ({ nodeId, isAssessed }) => !isAssessed && findAssessedAnswer(predecessor.steps, nodeId),
   );
   return {
     earlierNames: predecessor.likelyProfiles.map(({ name }) => name),

@@ -1,0 +1,324 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { HistoryRecord } from '../../src/services/history/historyRecord';
+import { listRecordKeys } from '../../src/services/history/recordKeys';
+import { getRecordKey, readEntry } from '../../src/services/history/recordStorage';
+import { enterValues } from '../calculatorActions';
+import { goBack, launchHistory, openRecord } from '../historyActions';
+import {
+  buildCalculation,
+  buildCalculationRecord,
+  buildProfile,
+  buildResult,
+  buildRunRecord,
+  buildStep,
+} from '../recordBuilders';
+import { openTab, pressButton, pressControl, renderApp, restartApp } from '../renderApp';
+import { answerSteps, startRun, waitForAnswerUnlock } from '../runActions';
+import { createFormat1Storage } from '../storageFormat1';
+import { createTestServices, type TestServices } from '../testServices';
+
+const EMPTY_TITLE = 'No saved assessments yet';
+
+async function openSaveSheet() {
+  await pressButton('Result');
+  await pressButton('Save run');
+}
+
+/** Answers one step of a shock run and opens its Save sheet. */
+async function prepareRun() {
+  await startRun('Shock');
+  await answerSteps('Plethoric');
+  await openSaveSheet();
+}
+
+async function launchSaveSheet() {
+  const services = await renderApp();
+  await prepareRun();
+  return services;
+}
+
+async function measureIvc(maxDiameter: string, minDiameter: string) {
+  await enterValues({ 'Maximum diameter': maxDiameter, 'Minimum diameter': minDiameter });
+}
+
+async function deleteOpenRecord() {
+  await pressButton('Delete record');
+  await pressButton('Delete');
+}
+
+function listRecords({ historyStorage }: TestServices) {
+  return listRecordKeys(historyStorage).flatMap((key) => {
+    const entry = readEntry(historyStorage, key);
+    return entry.status === 'readable' ? [entry.record] : [];
+  });
+}
+
+describe('acceptance', () => {
+  test('acceptance check 1: History shows the empty state, which leads to Algorithms', async () => {
+    await launchHistory([]);
+    expect(screen.getByText(EMPTY_TITLE)).toBeOnTheScreen();
+    await pressButton('Start an assessment');
+    expect(screen.getByRole('heading', { name: 'Algorithms' })).toBeOnTheScreen();
+  });
+
+  test('acceptance check 7: a calculator fills its step, and the saved run links to it', async () => {
+    await renderApp();
+    await startRun('Shock');
+    await pressButton(/^Measure/);
+    await measureIvc('22', '8');
+    await pressButton('Use result');
+    await waitForAnswerUnlock();
+    expect(screen.getByRole('button', { name: /^Collapsing.*selected$/ })).toBeOnTheScreen();
+
+    await openSaveSheet();
+    await pressButton('Save');
+    await openRecord(/Shock/);
+    await pressButton(/^Collapsibility 63\.6%/);
+    expect(screen.getByText('22 mm')).toBeOnTheScreen();
+  });
+
+  test('acceptance check 8: a run is saved, edited and deleted', async () => {
+    await launchSaveSheet();
+    await enterValues({ Label: 'Bed 4 test' });
+    await pressButton('Save');
+
+    await openRecord(/Bed 4 test/);
+    await pressButton('Edit');
+    await enterValues({ Note: 'Rescan at noon' });
+    await pressButton('Save');
+    expect(screen.getByText('Rescan at noon')).toBeOnTheScreen();
+
+    await deleteOpenRecord();
+    expect(screen.getByText(EMPTY_TITLE)).toBeOnTheScreen();
+  });
+});
+
+describe('save sheet', () => {
+  test('a double tap writes once', async () => {
+    const services = await launchHistory([buildCalculationRecord()]);
+    await pressButton(/^IVC/);
+    await pressButton('Repeat');
+    await measureIvc('22', '8');
+    await pressButton('Save result');
+    const set = jest.spyOn(services.historyStorage, 'set');
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+    await act(async () => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+    expect(set).toHaveBeenCalledTimes(1);
+  });
+
+  test('a failed write shows a toast, keeps the text and succeeds on retry', async () => {
+    const services = await launchSaveSheet();
+    await enterValues({ Note: 'Difficult window' });
+    services.historyStorage.isWriteFailing = true;
+    await pressButton('Save');
+    expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+    expect(listRecords(services)).toEqual([]);
+
+    services.historyStorage.isWriteFailing = false;
+    await pressButton('Save');
+    expect(listRecords(services)).toMatchObject([{ note: 'Difficult window' }]);
+  });
+
+  test('oversized text stays whole, shows an error and cannot be saved', async () => {
+    await launchSaveSheet();
+    await enterValues({ Label: '🫀'.repeat(41) });
+    expect(screen.getByLabelText('Label')).toHaveDisplayValue('🫀'.repeat(41));
+    expect(screen.getByText('Shorten the label to 40 characters to save.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('closing with typed text asks first', async () => {
+    await launchSaveSheet();
+    await enterValues({ Note: 'Difficult window' });
+    await pressButton('Close');
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Difficult window');
+  });
+
+  test('closing without typed text asks nothing', async () => {
+    await launchSaveSheet();
+    await pressButton('Close');
+    expect(screen.queryByLabelText('Note')).toBeNull();
+  });
+
+  test('a saved run is not offered for Resume after a restart', async () => {
+    const services = await launchSaveSheet();
+    await pressButton('Save');
+    await restartApp(services);
+    expect(screen.queryByRole('button', { name: /Resume/ })).toBeNull();
+  });
+});
+
+describe('list', () => {
+  test('launch lists no key and reads no record', async () => {
+    const historyStorage = createFormat1Storage();
+    const get = jest.spyOn(historyStorage, 'get');
+    const getKeys = jest.spyOn(historyStorage, 'getKeys');
+    await renderApp({ ...createTestServices(), historyStorage });
+    expect(get.mock.calls).toEqual([['draft']]);
+    expect(getKeys).not.toHaveBeenCalled();
+  });
+
+  test('a save lists no key while the History tab is mounted, and appears on return', async () => {
+    const services = await launchHistory([buildCalculationRecord()]);
+    await openTab('Algorithms');
+    await prepareRun();
+    const getKeys = jest.spyOn(services.historyStorage, 'getKeys');
+    await enterValues({ Label: 'Bed 9' });
+    await pressButton('Save');
+    expect(getKeys).not.toHaveBeenCalled();
+
+    await openTab('History');
+    expect(screen.getByText('Shock · Bed 9')).toBeOnTheScreen();
+  });
+
+  test('an edited label appears as typed after going back', async () => {
+    const label = '<b>"床 4"</b> 👩🏾‍⚕️';
+    await launchHistory([buildRunRecord()]);
+    await pressButton(/^Tamponade/);
+    await pressButton('Edit');
+    await enterValues({ Label: label });
+    await pressButton('Save');
+    await goBack();
+    expect(screen.getByText(`Shock · ${label}`)).toBeOnTheScreen();
+  });
+
+  test('a filter shows only its type', async () => {
+    await launchHistory([buildRunRecord(), buildCalculationRecord()]);
+    await pressControl('radio', 'IVC');
+    expect(screen.getByRole('button', { name: /^IVC/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Tamponade/ })).toBeNull();
+  });
+
+  test('a filter without a match offers to show all', async () => {
+    await launchHistory([buildRunRecord()]);
+    await pressControl('radio', 'Dyspnea');
+    await pressButton('Show all');
+    expect(screen.getByRole('button', { name: /^Tamponade/ })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Unreadable record', '{"schemaVersion":1,'],
+    ['Saved by a newer version', '{"schemaVersion":2}'],
+  ])('"%s" can be deleted and harms no other record', async (title, json) => {
+    const services = createTestServices();
+    services.historyStorage.set(getRecordKey(buildRunRecord()), json);
+    const record = buildCalculationRecord();
+    await launchHistory([record], services);
+    await pressButton(new RegExp(`^${title}`));
+    await deleteOpenRecord();
+    expect(services.historyStorage.getKeys()).toEqual([getRecordKey(record)]);
+  });
+});
+
+describe('detail', () => {
+  test('a failed deletion shows a toast and stays on the record', async () => {
+    const services = await launchHistory([buildRunRecord({ label: 'Bed 4' })]);
+    await pressButton(/^Tamponade/);
+    services.historyStorage.isWriteFailing = true;
+    await deleteOpenRecord();
+    expect(screen.getByText(/^Could not delete/)).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Bed 4' })).toBeOnTheScreen();
+  });
+
+  test('a run whose algorithm, steps, profile and calculator are gone opens whole', async () => {
+    const calculation = buildCalculation({ calculatorId: 'retired', resultLabel: 'Old index' });
+    const record = buildRunRecord({
+      contentVersion: '0.3.0',
+      algorithmId: 'retired',
+      result: buildResult({ likely: [buildProfile('Retired')], steps: [buildStep('old', 'yes')] }),
+      calculations: [{ id: '1', nodeId: 'old', createdAt: '', filledOptionId: 'yes', calculation }],
+    });
+    await launchHistory([record]);
+    await pressButton(/^Retired/);
+    for (const text of [
+      /content version 0\.3\.0/,
+      'Retired',
+      'Step old',
+      /^Old index/,
+      /cannot be repeated/,
+    ]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test.each([
+    [/Bed 4/, 'Effusion with chamber collapse'],
+    [/^Vasoplegia/, 'After 2 h 15 min'],
+    [/^IVC 34\.8%/, 'After 1 h 35 min'],
+    [/4\.5/, 'Malignant disease'],
+  ])('the format 1 record %s shows "%s"', async (name, expectedText) => {
+    await launchHistory([], { ...createTestServices(), historyStorage: createFormat1Storage() });
+    await pressButton(name);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('repeat', () => {
+  const earlierRun = buildRunRecord({
+    label: 'Bed 4',
+    note: 'First scan',
+    recordedAt: '2020-01-01T00:00:00.000Z',
+    result: buildResult({
+      steps: [buildStep('ivc', 'collapsing'), buildStep('pericardium', 'collapse')],
+    }),
+  });
+
+  async function launchRepeat(record: HistoryRecord) {
+    const services = await launchHistory([record]);
+    await pressButton(/Bed 4/);
+    await pressButton('Repeat');
+    return services;
+  }
+
+  test('a repeated run starts with no answer', async () => {
+    await launchRepeat(earlierRun);
+    expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+  });
+
+  test('a repeated calculation starts with empty fields', async () => {
+    await launchRepeat(buildCalculationRecord({ label: 'Bed 4' }));
+    expect(screen.getByLabelText('Maximum diameter')).toHaveDisplayValue('');
+  });
+
+  test('the earlier label is offered, and the earlier note is not', async () => {
+    await launchRepeat(earlierRun);
+    await answerSteps('Plethoric');
+    await openSaveSheet();
+    expect(screen.getByLabelText('Label')).toHaveDisplayValue('Bed 4');
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+  });
+
+  test('a skipped step is not presented as resolved', async () => {
+    await launchRepeat(earlierRun);
+    await answerSteps('Plethoric');
+    await pressButton('Result');
+    expect(screen.getByText('Earlier: Summary collapse')).toBeOnTheScreen();
+    expect(screen.getByText('Tamponade may still be present')).toBeOnTheScreen();
+  });
+
+  test('collapsibility is not compared with distensibility', async () => {
+    await launchRepeat(buildCalculationRecord({ label: 'Bed 4' }));
+    await pressControl('radio', 'Mechanical');
+    await measureIvc('22', '18');
+    expect(screen.getByText('Not comparable')).toBeOnTheScreen();
+  });
+
+  test('deleting the predecessor leaves the comparison whole', async () => {
+    await launchRepeat(earlierRun);
+    await answerSteps('Plethoric');
+    await openSaveSheet();
+    await pressButton('Save');
+    await openRecord(/^Tamponade/);
+    await deleteOpenRecord();
+    await pressButton(/Bed 4/);
+    expect(
+      screen.getByLabelText(
+        'Inferior vena cava: earlier Summary collapsing, this time Plethoric IVC',
+      ),
+    ).toBeOnTheScreen();
+  });
+});
