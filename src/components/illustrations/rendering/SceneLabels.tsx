@@ -10,7 +10,7 @@ const MIN_FONT_SIZE = 10;
 const MAX_FONT_SIZE = 15;
 
 /** In a narrower scene, labels of the minimum size would crowd the image. */
-const MIN_SCENE_WIDTH = 220;
+const MIN_SCENE_WIDTH = 196;
 
 /** A box that is large enough for any label and centers it on its anchor. */
 const BOX_WIDTH = 160;

@@ -5,7 +5,7 @@ import type { Layer, Panel, ParametersOf, Rect, Scene } from '../drawing/scene';
 import { BREATH_PERIOD_MS } from '../drawing/timing';
 import { CONVEX_MARKER, createOrientationMarker } from './annotations';
 import { createLungLayers, type LungImage } from './lungImage';
-import { createGrainPanel, createMModeLines, PLEURA_Y } from './mModeStrip';
+import { createGrainPanels, createMModeLines, PLEURA_Y } from './mModeStrip';
 
 type Parameters = ParametersOf<'lung'>;
 type Pattern = Pick<LungImage, 'bLines' | 'aLineSpan'>;
@@ -87,7 +87,7 @@ function createLayout(parameters: Parameters): Layout {
         contours: [parsePoints(`100,${STRIP_TOP} 100,${STRIP_TOP + STRIP_HEIGHT}`)],
       };
       return {
-        panels: [createHalfPanel(parameters, 0), createGrainPanel(strip)],
+        panels: [createHalfPanel(parameters, 0), ...createGrainPanels(strip, parameters)],
         annotations: [cursor, ...createMModeLines(strip, parameters)],
         anchors: {
           rib: [40, 74],
@@ -102,7 +102,7 @@ function createLayout(parameters: Parameters): Layout {
     case 'mMode': {
       const strip: Rect = { x: 12, y: STRIP_TOP, width: 376, height: STRIP_HEIGHT };
       return {
-        panels: [createGrainPanel(strip)],
+        panels: createGrainPanels(strip, parameters),
         annotations: createMModeLines(strip, parameters),
         anchors: { chestWall: [200, 50], pleura: [64, PLEURA_Y - 16], mMode: [200, 182] },
         thumbnailCrop: createCrop([200, 100], 200),

@@ -18,7 +18,7 @@ const LINE_BRIGHTNESSES = [7, 34, 52];
 const GRAIN_MAGNIFICATION = 1.4;
 
 /** Returns the intervals in which nothing moves below the pleura, on the center line. */
-export function listMotionlessIntervals(pleuralMotion: PleuralMotion): Interval[] {
+function listMotionlessIntervals(pleuralMotion: PleuralMotion): Interval[] {
   switch (pleuralMotion) {
     case 'sliding':
       return [];
@@ -42,7 +42,8 @@ export function listMotionlessIntervals(pleuralMotion: PleuralMotion): Interval[
 }
 
 /** Returns the grain of moving lung, which covers the whole strip below its straight lines. */
-export function createGrainPanel(frame: Rect): Panel {
+export function createGrainPanels(frame: Rect, { pleuralMotion }: ParametersOf<'lung'>): Panel[] {
+  if (pleuralMotion === 'none') return [];
   const viewBox = {
     x: 2,
     y: 2,
@@ -67,7 +68,7 @@ export function createGrainPanel(frame: Rect): Panel {
     ],
     contours: [createRectangle(viewBox)],
   };
-  return { overlayName: 'trace', frame, viewBox, layers: [grain] };
+  return [{ overlayName: 'trace', frame, viewBox, layers: [grain] }];
 }
 
 /** Returns the straight lines that motionless tissue draws, to be laid over the grain. */

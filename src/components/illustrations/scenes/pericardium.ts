@@ -19,8 +19,7 @@ const PERICARDIUM = createDepthGradient(SECTOR_FIELD, [
 ]);
 
 export const PERICARDIUM_PAINTS: Paint[] = [
-  { stroke: PERICARDIUM, strokeWidth: 26, strokeOpacity: 0.13 },
-  { stroke: PERICARDIUM, strokeWidth: 14, strokeOpacity: 0.25, strokeDasharray: RAGGED_DASHES },
+  { stroke: PERICARDIUM, strokeWidth: 16, strokeOpacity: 0.28, strokeDasharray: RAGGED_DASHES },
   { stroke: PERICARDIUM, strokeWidth: 7, strokeOpacity: 0.7 },
 ];
 

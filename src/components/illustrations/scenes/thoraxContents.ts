@@ -150,7 +150,7 @@ export function createCompressedLung(mobility: number): Layer[] {
 export function createSepta(): Layer[] {
   const getRandom = createRandom(4);
   const septa = SEPTA.map(parsePoints);
-  const debris = createList(34, () =>
+  const debris = createList(24, () =>
     createDash([getRandom(96, 206), getRandom(60, 246)], getRandom(0.5, 4)),
   );
   return [

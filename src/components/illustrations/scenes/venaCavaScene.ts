@@ -29,13 +29,13 @@ import {
 import { createCalipers, createOrientationMarker, SECTOR_MARKER } from './annotations';
 import { BLOOD, createBackground, createBodyWall } from './tissue';
 
-const UNITS_PER_MM = 1.9;
+export const UNITS_PER_MM = 1.9;
 const BEATS_PER_BREATH = 4;
 
 /** The axis of the vein, from the feet to the right atrium. */
 const AXIS = '10,176 66,184 118,190 164,192 204,190 238,185 266,178';
 /** The index on the axis just below the hepatic vein, where the diameter is measured. */
-const MEASUREMENT_INDEX = 3;
+export const MEASUREMENT_INDEX = 3;
 /** The fraction of the inspiratory narrowing at each point. The diaphragm holds the end open. */
 const COMPLIANCES = [0.6, 0.75, 0.95, 1, 0.9, 0.45, 0.1];
 const RELATIVE_WIDTHS = [0.86, 0.92, 0.98, 1, 1.02, 1.08, 1.3];
