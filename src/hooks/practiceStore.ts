@@ -22,7 +22,7 @@ export function createPracticeStore(
   { settingsStorage }: Pick<AppServices, 'settingsStorage'>,
   content: Content,
 ): PracticeStore {
-  const caseIds = content.practiceCases.map(({ id }) => id);
+  const caseIds = content.practiceCases.cases.map(({ id }) => id);
   const scores$ = observable(readScores(settingsStorage, caseIds));
   return {
     scores$,

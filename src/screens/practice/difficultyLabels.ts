@@ -1,0 +1,7 @@
+import type { PracticeCase } from '../../services/content/schemas/practiceCollections';
+
+export const DIFFICULTY_LABELS: Record<PracticeCase['difficulty'], string> = {
+  basic: 'Basic',
+  intermediate: 'Intermediate',
+  advanced: 'Advanced',
+};
