@@ -1,7 +1,7 @@
 const MODULUS = 2_147_483_647;
 const MULTIPLIER = 48_271;
 
-export type GetRandom = (min: number, max: number) => number;
+type GetRandom = (min: number, max: number) => number;
 
 /** Returns a Lehmer generator, so that one `seed` always gives the same drawing. */
 export function createRandom(seed: number): GetRandom {

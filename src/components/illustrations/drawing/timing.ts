@@ -1,6 +1,6 @@
 import { getPoint, interpolate, parsePoints } from './geometry';
 
-export type TimingCurve = (phase: number) => number;
+type TimingCurve = (phase: number) => number;
 
 export const BREATH_PERIOD_MS = 3600;
 

@@ -4,13 +4,13 @@ import { flattenContours, formatPath } from './formatPath';
 const KEYFRAME_INTERVAL_COUNT = 20;
 
 /** The SVG attributes that move. Both have the same name and format on every platform. */
-export interface LayerFrame {
+interface LayerFrame {
   d: string;
   opacity: number;
 }
 
 /** A moving layer, sampled at evenly spaced phases from 0 to 1 inclusive. */
-export interface Keyframes {
+interface Keyframes {
   curve: Curve;
   cycleCount: number;
   pointCounts: number[];

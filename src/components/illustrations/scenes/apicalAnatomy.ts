@@ -45,8 +45,8 @@ const LEFT_VENTRICLES: Record<Parameters['leftVentricle'] | 'compressed', LeftVe
     wallThickness: 15,
   },
   compressed: {
-    diastole: '215,190 219,163 227,126 221,88 229,64 253,81 272,121 279,161 272,191',
-    systole: '215,178 223,155 232,124 226,90 230,68 246,86 260,121 269,154 269,176',
+    diastole: '215,190 221,163 226,126 223,89 229,64 253,81 272,121 279,161 272,191',
+    systole: '215,178 225,155 231,124 228,91 230,68 246,86 260,121 269,154 269,176',
     wallThickness: 15,
   },
 };
@@ -73,7 +73,7 @@ const ATRIAL_ROOF_Y = 258;
 /** The fraction of the inward endocardial motion that the epicardium follows. */
 const EPICARDIAL_MOTION = 0.4;
 
-export interface HeartState {
+interface HeartState {
   contraction: number;
   ventricularCollapse: number;
   atrialCollapse: number;

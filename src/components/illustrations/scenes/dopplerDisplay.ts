@@ -20,7 +20,7 @@ const REFERENCE_FRAME: Rect = { x: 142, y: 2, width: 116, height: 87 };
 const COLUMN_WIDTH = 2;
 
 /** Where the beam samples the apical view, in that view's coordinates. */
-export const SAMPLE_POSITIONS = {
+const SAMPLE_POSITIONS = {
   outflowTract: [205, 162],
   mitralTips: [230, 160],
   septalAnnulus: [194, 184],

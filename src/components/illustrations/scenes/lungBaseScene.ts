@@ -1,6 +1,6 @@
 import { CONVEX_FIELD } from '../drawing/fields';
 import { parsePoints, translate } from '../drawing/geometry';
-import { FLUID, getGray } from '../drawing/paints';
+import { getGray } from '../drawing/paints';
 import { createCrop, createFullPanel } from '../drawing/scene';
 import type { Layer, ParametersOf, Scene } from '../drawing/scene';
 import { BREATH_PERIOD_MS } from '../drawing/timing';
@@ -45,7 +45,7 @@ function createThorax({ effusion, lung }: Parameters): Layer[] {
   const pleuralSpace: Layer = {
     name: 'pleuralSpace',
     curve: 'polygon',
-    paints: [{ fill: isSeptated ? getGray(11) : FLUID }],
+    paints: [{ fill: getGray(isSeptated ? 12 : 8) }],
     contours: [parsePoints(THORAX)],
   };
   switch (lung) {
