@@ -47,6 +47,14 @@ export function RunComparison({
   );
   return (
     <>
+      {unconfirmedNames.length > 0 && (
+        <Callout
+          tone="warning"
+          icon={EyeOff}
+          title={`${unconfirmedNames.join(', ')} may still be present`}
+          message="Some earlier findings were not reassessed."
+        />
+      )}
       <ComparisonSection predecessor={predecessor} recordedAt={recordedAt}>
         <ChangeRow
           label={hasSeveralProfiles ? 'Likely profiles' : 'Leading profile'}
@@ -56,14 +64,6 @@ export function RunComparison({
         />
         {renderFindingRows(compareFindings(predecessor.steps, result.steps))}
       </ComparisonSection>
-      {unconfirmedNames.length > 0 && (
-        <Callout
-          tone="warning"
-          icon={EyeOff}
-          title={`${unconfirmedNames.join(', ')} may still be present`}
-          message="Some earlier findings were not reassessed."
-        />
-      )}
       {calculationComparisons.map(({ id, calculatorName, measurements }) => (
         <Section key={id} title={calculatorName}>
           <RowGroup>{renderMeasurementRows(measurements, diameterUnit)}</RowGroup>

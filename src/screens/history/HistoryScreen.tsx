@@ -46,11 +46,7 @@ export function HistoryScreen(): ReactElement {
       {hasMatch ? (
         <HistoryList key={keyPrefix} keys={matchingKeys} />
       ) : (
-        <EmptyState
-          icon={Funnel}
-          title="Nothing of this type"
-          message="Choose another type, or show everything that you have saved."
-        >
+        <EmptyState icon={Funnel} title="Nothing of this type" message="Choose another type above.">
           <Button
             label="Show all"
             variant="tinted"

@@ -30,7 +30,7 @@ export function DeleteHistoryRow(): ReactElement {
       <ConfirmDialog
         isOpen={isConfirming}
         title="Delete all history?"
-        message="This erases every saved run and calculation, and any run in progress. Your settings are kept. This cannot be undone."
+        message="Every saved record and any run in progress is erased for good. Settings are kept."
         confirmLabel="Delete all"
         onConfirm={deleteHistory}
         onCancel={() => setIsConfirming(false)}

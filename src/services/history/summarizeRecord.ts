@@ -17,7 +17,7 @@ export function summarizeRecord(record: HistoryRecord, diameterUnit: DiameterUni
     const { calculatorShortName, result, interpretation } = record.calculation;
     return {
       title: `${calculatorShortName} ${formatValue(result, diameterUnit)}`,
-      subtitle: joinParts([interpretation, record.label]),
+      subtitle: joinParts([record.label, interpretation]),
     };
   }
   const likelyNames = record.result.likely.map(({ name }) => name).join(', ');

@@ -1,5 +1,7 @@
 import { goBack, openApp, openTab, pressButton } from '../support/actions';
+import { typeValues } from '../support/calculatorActions';
 import { openRecord } from '../support/historyActions';
+import { answerSteps } from '../support/runActions';
 import type { Tour } from '../support/tour';
 
 const visitList: Tour = async (page, capture) => {
@@ -31,6 +33,25 @@ const visitDetails: Tour = async (page, capture) => {
   await goBack(page);
   await openRecord(page, /^IVC 34\.8%/);
   await capture('repeated-calculation');
+};
+
+const visitRepeats: Tour = async (page, capture) => {
+  await pressButton(page, 'Repeat');
+  await page.getByRole('radio', { name: 'Mechanical' }).click();
+  await typeValues(page, { 'Maximum diameter': '22', 'Minimum diameter': '18' });
+  await page.getByText('Not comparable').scrollIntoViewIfNeeded();
+  await capture('repeat-not-comparable');
+
+  await openApp(page, 'sample-history');
+  await openTab(page, 'History');
+  await openRecord(page, /^Tamponade Shock/);
+  await pressButton(page, 'Repeat');
+  await answerSteps(page, 'Intermediate', 'Preserved');
+  await pressButton(page, 'Result');
+  await page.getByText(/may still be present/).scrollIntoViewIfNeeded();
+  await capture('repeat-incomplete');
+  await pressButton(page, 'Save run');
+  await capture('repeat-save');
 };
 
 const visitEditor: Tour = async (page, capture) => {
@@ -72,6 +93,7 @@ const visitUnavailableRecords: Tour = async (page, capture) => {
 export const runHistoryTour: Tour = async (page, capture) => {
   await visitList(page, capture);
   await visitDetails(page, capture);
+  await visitRepeats(page, capture);
   await visitEditor(page, capture);
   await visitUnavailableRecords(page, capture);
 };
