@@ -16,14 +16,14 @@ test('acceptance check 10: offline, every tab, calculator and search works', asy
 }) => {
   const requestOrigins = new Set<string>();
   context.on('request', (request) => requestOrigins.add(new URL(request.url()).origin));
-  await openApp(page);
-  await context.setOffline(true);
   // A phone reads images from the app package, but the preview loads each one on first use. The
-  // test runner supplies those, and every other request fails.
+  // test runner supplies those, and every other request fails once offline.
   await context.route(
     (url) => url.origin === baseURL && /^\/assets\/.*\.png/.test(url.pathname + url.search),
     async (route) => route.fulfill({ response: await route.fetch() }),
   );
+  await openApp(page);
+  await context.setOffline(true);
 
   for (const { name, values, checkedLabels, expectedResult } of CALCULATOR_EXAMPLES) {
     await openCalculator(page, name);
