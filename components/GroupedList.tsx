@@ -5,7 +5,7 @@ import { GroupedCell } from './Card';
 import { LIST_CONTENT_STYLE } from './Screen';
 import { SectionHeader } from './Section';
 
-export interface ListSection<Item> {
+interface ListSection<Item> {
   title: string;
   /** Shown at the trailing edge of the section header. */
   trailing?: ReactNode;

@@ -18,7 +18,7 @@ export function ProfileManagement({ profile, findingTags }: ProfileManagementPro
       <Section title="Suggested management">
         {advice.some((item) => item.isWithheld) && (
           <Text variant="secondary" color="textMuted" paddingHorizontal={4}>
-            Where your findings make a usual action unsafe, the reason replaces it.
+            Adjusted for this run’s findings.
           </Text>
         )}
         <AdviceList items={advice} />

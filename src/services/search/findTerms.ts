@@ -3,7 +3,7 @@ import type { GlossaryTerm } from '../content/schemas/referenceCollections';
 import { memoizeByContent } from './memoizeByContent';
 import { normalizeText } from './normalizeText';
 
-export interface TermMatch {
+interface TermMatch {
   term: GlossaryTerm;
   /** The abbreviation if the text uses it, and otherwise the full term. */
   label: string;

@@ -2,7 +2,7 @@ import type { SpellingVariant } from '../content/schemas/referenceCollections';
 import { normalizeText } from './normalizeText';
 
 /** The searchable text of an item, in descending order of weight. */
-export interface SearchFields {
+interface SearchFields {
   abbreviations: readonly string[];
   names: readonly string[];
   synonyms: readonly string[];
