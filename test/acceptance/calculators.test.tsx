@@ -287,7 +287,7 @@ describe('guided leg raise', () => {
   test('the screen stays awake until the guide is left', async () => {
     expect(services.keepAwake.activate).toHaveBeenCalledTimes(1);
     expect(services.keepAwake.deactivate).not.toHaveBeenCalled();
-    await pressButton('Exit guide');
+    await pressButton('Exit');
     expect(services.keepAwake.deactivate).toHaveBeenCalledTimes(1);
   });
 });

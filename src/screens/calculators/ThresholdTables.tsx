@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { Icon, RowGroup, Section, Text, TONE_COLORS, XStack, YStack } from '../../../components';
 import { SourceLinks } from '../../components/SourceLinks';
+import { RULE_SEPARATOR } from '../../services/calculators/describeConditions';
 import type { Threshold, ThresholdTable } from '../../services/calculators/listThresholds';
 import type { Verdict } from '../../services/content/schemas/calculatorSchema';
 
@@ -13,12 +14,13 @@ interface ThresholdRowProps {
 
 function ThresholdRow({ threshold, isActive, hasSources }: ThresholdRowProps): ReactElement {
   const { rule, outcome, sourceIds, verdict } = threshold;
+  const ruleLines = rule.split(RULE_SEPARATOR).join('\n');
   const color = isActive && verdict ? TONE_COLORS[verdict.tone].foreground : 'text';
   return (
     <YStack paddingHorizontal={16} paddingTop={12} paddingBottom={hasSources ? 2 : 12}>
       <XStack gap={12} alignItems="center">
         <Text flex={1} weight={isActive ? 'semibold' : 'regular'} color={color}>
-          {rule ? <Text variant="secondary" color="textMuted">{`${rule}\n`}</Text> : null}
+          {rule ? <Text variant="secondary" color="textMuted">{`${ruleLines}\n`}</Text> : null}
           {outcome}
         </Text>
         {isActive && <Icon icon={CircleCheck} size={20} color={color} />}

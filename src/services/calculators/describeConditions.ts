@@ -10,6 +10,9 @@ interface ValueDefinition {
   isDiameter?: boolean;
 }
 
+/** Separates the limits on different values. */
+export const RULE_SEPARATOR = ' · ';
+
 const OPERATOR_TEXTS: Record<Condition['operator'], string> = {
   '<': 'below',
   '<=': 'at most',
@@ -65,5 +68,5 @@ export function describeConditions(
       const limits = conditions.filter((condition) => condition.valueId === valueId);
       return `${label} ${describeLimits(calculator, limits, diameterUnit)}`;
     })
-    .join(' · ');
+    .join(RULE_SEPARATOR);
 }

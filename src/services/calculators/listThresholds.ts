@@ -59,7 +59,9 @@ export function listMethodThresholds(
   return [
     { title: 'Thresholds', thresholds: describeBands(calculator, bands, diameterUnit) },
     ...scaleTables,
-    ...(cautions.length > 0 ? [{ title: 'Cautions', thresholds: cautions }] : []),
+    ...(cautions.length > 0
+      ? [{ title: 'Cautions and when they appear', thresholds: cautions }]
+      : []),
   ];
 }
 

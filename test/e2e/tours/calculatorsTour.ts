@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { goBack, openApp, openTab, pressButton } from '../support/actions';
 import { openCalculator, toggleItems, typeValues } from '../support/calculatorActions';
+import { startRun } from '../support/runActions';
 import type { Tour } from '../support/tour';
 
 /** Blurring evaluates the form at once. */
@@ -67,6 +68,14 @@ const visitTamponade: Tour = async (page, capture) => {
   await goBack(page);
 };
 
+const visitFromStep: Tour = async (page, capture) => {
+  await openTab(page, 'Algorithms');
+  await startRun(page, 'Shock');
+  await pressButton(page, /^Measure/);
+  await enterValues(page, { 'Maximum diameter': '25', 'Minimum diameter': '17' });
+  await capture('from-step');
+};
+
 const HEMODYNAMIC_EXAMPLES: [string, string, Record<string, string>][] = [
   [
     'cardiac-output',
@@ -102,4 +111,5 @@ export const runCalculatorsTour: Tour = async (page, capture) => {
   }
   await visitVti(page, capture);
   await visitLegRaise(page, capture);
+  await visitFromStep(page, capture);
 };

@@ -26,7 +26,7 @@ export function LegRaiseView({ guide, state, handling, onExit }: LegRaiseViewPro
   const { getCurrentTime } = useServices();
   const [stage, setStage] = useState<Stage>({ name: 'baseline' });
   useKeepAwake();
-  useHeaderAction('Exit guide', onExit);
+  useHeaderAction('Exit', onExit);
   useAndroidBack(onExit);
 
   function startTimer(): void {

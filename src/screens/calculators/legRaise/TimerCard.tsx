@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
-import { Card, Text, useAnnouncement, XStack, YStack } from '../../../../components';
+import {
+  Card,
+  Text,
+  useAnnouncement,
+  useLayoutScale,
+  XStack,
+  YStack,
+} from '../../../../components';
 import { formatSeconds, type LegRaiseTimer } from '../../../services/calculators/legRaiseTimer';
 import type { LegRaiseGuide } from '../../../services/content/schemas/calculatorSchema';
 
@@ -8,6 +15,9 @@ const PHASE_STYLES = {
   measuring: { title: 'Measure now', color: 'accent' },
   expired: { title: 'The measuring window has passed', color: 'warning' },
 } as const;
+
+/** With less room beside the time, the caption wraps under it. */
+const MIN_CAPTION_WIDTH = 140;
 
 const STOPPED_STYLE = { title: 'Timer stopped', color: 'text' } as const;
 
@@ -24,6 +34,7 @@ export function TimerCard({ guide, timer, isStopped = false }: TimerCardProps): 
   const { title, color } = isStopped && phase !== 'expired' ? STOPPED_STYLE : PHASE_STYLES[phase];
   const isCountdown = phase === 'countdown' && !isStopped;
   const progress = Math.min(1, elapsedSeconds / guide.timerSeconds);
+  const { scale } = useLayoutScale();
   useAnnouncement(title);
   return (
     <Card paddingHorizontal={16} paddingVertical={12} gap={8}>
@@ -31,7 +42,7 @@ export function TimerCard({ guide, timer, isStopped = false }: TimerCardProps): 
         <Text role="timer" variant={isCountdown ? 'result' : 'title'} color={color} isTabular>
           {formatSeconds(isCountdown ? remainingSeconds : elapsedSeconds)}
         </Text>
-        <YStack flexGrow={1} flexShrink={1} flexBasis={140}>
+        <YStack flexGrow={1} flexShrink={1} flexBasis={MIN_CAPTION_WIDTH * scale}>
           <Text weight="semibold" color={color}>
             {title}
           </Text>

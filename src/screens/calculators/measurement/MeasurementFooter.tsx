@@ -8,6 +8,7 @@ import {
   Text,
   TONE_COLORS,
   useAnnouncement,
+  useLayoutScale,
   XStack,
   YStack,
 } from '../../../../components';
@@ -56,7 +57,7 @@ function UnitQuestionView({ question, onAnswer }: UnitQuestionViewProps): ReactE
   );
 }
 
-/** Repeats the result or the first error, which the keyboard may cover. */
+/** Repeats the result or the first error, which the keyboard or large text may push out of view. */
 function CompactStatus({ state }: { state: MeasurementFormState }): ReactElement {
   const { diameterUnit } = useSettings();
   const result = getCurrentResult(state);
@@ -91,13 +92,15 @@ interface MeasurementFooterProps {
 
 export function MeasurementFooter({ state, handling }: MeasurementFooterProps): ReactElement {
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { isStacked } = useLayoutScale();
+  const hasStatus = isKeyboardVisible || isStacked;
   if (state.evaluation?.status === 'unitUnconfirmed') {
     return <UnitQuestionView question={state.evaluation.question} onAnswer={state.replaceForm} />;
   }
   return (
     <XStack gap={12} alignItems="center">
-      {isKeyboardVisible && <CompactStatus state={state} />}
-      <YStack flexGrow={isKeyboardVisible ? 0 : 1} maxWidth={isKeyboardVisible ? '45%' : '100%'}>
+      {hasStatus && <CompactStatus state={state} />}
+      <YStack flexGrow={hasStatus ? 0 : 1} flexShrink={1} maxWidth={hasStatus ? '42%' : '100%'}>
         {handling.renderAction(getCurrentResult(state)?.calculation)}
       </YStack>
     </XStack>

@@ -33,6 +33,7 @@ export function MeasurementFormView({
   const mode = findMode(calculator, form.modeId);
   const guide = mode?.guide;
   const result = getCurrentResult(state);
+  const tables = listMethodThresholds(calculator, listMethods(calculator, mode?.id), diameterUnit);
 
   // Keys the fields, so that Clear remounts them and the first one takes the focus again.
   const [clearCount, setClearCount] = useState(0);
@@ -72,15 +73,9 @@ export function MeasurementFormView({
         )}
       </BeatControls>
       <MeasurementResultView state={state} handling={handling} />
-      <ThresholdTables
-        tables={listMethodThresholds(
-          calculator,
-          listMethods(calculator, form.modeId),
-          diameterUnit,
-        )}
-        activeVerdicts={[result?.band, result?.secondaryBand]}
-      />
+      <ThresholdTables tables={tables.slice(0, 1)} activeVerdicts={[result?.band]} />
       <MeasuringHelp calculator={calculator} mode={mode} />
+      <ThresholdTables tables={tables.slice(1)} activeVerdicts={[result?.secondaryBand]} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useSelector } from '@legendapp/state/react';
 import type { ReactElement } from 'react';
-import { CheckboxRow, RowGroup, Section, Text } from '../../../../components';
+import { CheckboxRow, RowGroup, Section, Text, useLayoutScale } from '../../../../components';
 import { useContent, useSettings } from '../../../hooks/appState';
 import type { ScoreStore } from '../../../hooks/useScoreStore';
 import { getPoints, sumPoints } from '../../../services/calculators/evaluateScore';
@@ -18,13 +18,17 @@ interface ScoreRowProps {
 
 function ScoreRow({ store, itemId, label, description, pointsText }: ScoreRowProps): ReactElement {
   const isTicked = useSelector(() => store.tickedIds$.get().includes(itemId));
+  // With large text, the label needs the width of the points.
+  const { isStacked } = useLayoutScale();
+  const stackedDescription = [pointsText, description].filter(Boolean).join(' · ');
   return (
     <CheckboxRow
       label={label}
-      description={description}
+      description={isStacked ? stackedDescription : description}
       isChecked={isTicked}
       onChange={() => store.toggleItem(itemId)}
       trailing={
+        !isStacked &&
         pointsText && (
           <Text
             weight="semibold"
