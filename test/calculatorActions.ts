@@ -24,3 +24,13 @@ export async function toggleItems(labels: string[]) {
 export function getResult() {
   return screen.getByTestId('calculator-result');
 }
+
+/** Saves the current result and returns the stored text. */
+export async function saveResult({ historyStorage }: TestServices) {
+  await pressButton('Save result');
+  await pressButton('Save');
+  return historyStorage
+    .getKeys()
+    .map((key) => historyStorage.get(key))
+    .join();
+}

@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 import { openApp, openTab, pressButton } from './support/actions';
-import { getField, getResult, openCalculator, typeValues } from './support/calculatorActions';
+import {
+  getField,
+  getResult,
+  openCalculator,
+  toggleItems,
+  typeValues,
+} from './support/calculatorActions';
 import { expect, test } from './support/fixtures';
 import { openRecord } from './support/historyActions';
 import { answerSteps, startRun } from './support/runActions';
@@ -54,7 +60,9 @@ test('a run with a low VTI and a guided leg raise is compared with its repeat', 
   await measureLvotVti(page, '20');
   await pressButton(page, 'Result');
   await expect(getChange(page, /earlier Hypovolemia/)).toBeVisible();
-  await expect(getChange(page, 'earlier Low, this time Preserved')).toBeVisible();
+  await expect(
+    getChange(page, 'Stroke volume: earlier Low VTI, this time Preserved VTI'),
+  ).toBeVisible();
   await expect(getChange(page, 'LVOT VTI: earlier 13 cm, this time 20 cm')).toBeVisible();
   await expect(getChange(page, /VTI change: earlier \+23\.1%/)).toBeVisible();
 });
@@ -67,6 +75,17 @@ test('a repeated calculation is compared with its predecessor as it is typed', a
   await expect(getResult(page)).toContainText('Enter both diameters');
   await typeValues(page, { 'Maximum diameter': '25', 'Minimum diameter': '23' });
   await expect(getChange(page, 'Collapsibility: earlier 63.6%, this time 8.0%')).toBeVisible();
+});
+
+test('an override hides the deferral of the predecessor', async ({ page }) => {
+  await openCalculator(page, 'Tamponade score');
+  await toggleItems(page, ['Moderate effusion']);
+  await saveAndRepeat(page, 'Save result');
+
+  await toggleItems(page, ['Large, circumferential effusion']);
+  await expect(getChange(page, 'Total score: earlier 1, this time 3')).toBeVisible();
+  await toggleItems(page, ['In shock']);
+  await expect(page.getByText(/defer/i).filter({ visible: true })).toHaveCount(0);
 });
 
 test('Cancel leaves the step unanswered', async ({ page }) => {

@@ -16,8 +16,8 @@ export function renderCalculatorRoutes(): ReactElement {
       <Stack.Screen
         name="StepCalculator"
         component={StepCalculatorScreen}
-        // Full screen, so that scrolling cannot dismiss it in the middle of a timed leg raise.
-        options={{ title: '', presentation: 'fullScreenModal', headerBackVisible: false }}
+        // Not a native modal: on iOS that covers the toast, and no sheet can open while it closes.
+        options={{ title: '', animation: 'slide_from_bottom', headerBackVisible: false }}
       />
     </>
   );

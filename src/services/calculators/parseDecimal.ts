@@ -1,8 +1,8 @@
 export const MAX_FRACTION_DIGITS = 3;
 
-export type DecimalError = 'empty' | 'malformed' | 'tooPrecise' | 'tooLarge';
+type DecimalError = 'empty' | 'malformed' | 'tooPrecise' | 'tooLarge';
 
-export type ParsedDecimal = { value: number } | { error: DecimalError };
+type ParsedDecimal = { value: number } | { error: DecimalError };
 
 /** Spaces may surround the separator. A space between digits is ambiguous and does not match. */
 const DECIMAL_PATTERN = /^(\d*)(?:\s*[.,٫]\s*(\d*))?$/;

@@ -11,7 +11,7 @@ import { MAX_FRACTION_DIGITS, parseDecimal } from './parseDecimal';
 import { formatValue, type DiameterUnit } from './quantity';
 
 /** A valid `value` is in `field.unit`. */
-export type Entry =
+type Entry =
   { status: 'empty' } | { status: 'valid'; value: number } | { status: 'invalid'; message: string };
 
 function isInRange(field: Field, value: number): boolean {

@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Button, Callout } from '../../../../components';
 import { useServices } from '../../../hooks/appState';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
@@ -23,11 +24,18 @@ interface LegRaiseViewProps {
 }
 
 export function LegRaiseView({ guide, state, handling, onExit }: LegRaiseViewProps): ReactElement {
+  const navigation = useNavigation();
   const { getCurrentTime } = useServices();
   const [stage, setStage] = useState<Stage>({ name: 'baseline' });
   useKeepAwake();
   useHeaderAction('Exit', onExit);
   useAndroidBack(onExit);
+
+  // A stray swipe on iOS would discard the baseline and the running timer.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
 
   function startTimer(): void {
     // A value from before this leg raise must not become its result.

@@ -35,9 +35,12 @@ function ScoreFooter({ calculator, store, handling }: ScoreReaderProps): ReactEl
   );
 }
 
-function ScoreComparison({ calculator, store, handling }: ScoreReaderProps): ReactElement {
+/** Hidden under an override, since the earlier interpretation may be a deferral. */
+function ScoreComparison({ calculator, store, handling }: ScoreReaderProps): ReactElement | null {
   const result = useScoreResult(calculator, store);
-  return <>{result && handling.renderComparison?.(result.calculation)}</>;
+  if (!result || calculator.overrideVerdicts.some(({ id }) => id === result.verdict.id))
+    return null;
+  return <>{handling.renderComparison?.(result.calculation)}</>;
 }
 
 /** Selects only the verdict, so that a tick within one band does not render the table. */
