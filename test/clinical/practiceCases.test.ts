@@ -55,6 +55,15 @@ describe.each(cases)('practice case $id', (practiceCase) => {
     );
   });
 
+  test('its apical scans show the same ventricles and pericardium', () => {
+    const hearts = questions.flatMap(({ scan }) => {
+      const scene = scan && getById(content.illustrations, scan.illustrationId).scene;
+      if (scene?.type !== 'apical') return [];
+      return [[scene.leftVentricle, scene.rightVentricle, scene.pericardium].join()];
+    });
+    expect(new Set(hearts).size).toBe(1);
+  });
+
   test('its title names no profile', () => {
     const names = content.profiles.flatMap(({ name, synonyms }) => [name, ...synonyms]);
     const titleWords = ` ${practiceCase.title.toLowerCase()} `;

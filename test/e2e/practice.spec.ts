@@ -19,7 +19,7 @@ test('a case with one incorrect answer ends in a debrief that shows the missed s
 
   await answerQuestions(page, 'None', 'A-lines', 'No', 'None or small', 'Normal', 'Normal', 'No');
   await answerQuestions(page, 'Atelectasis', 'Check and correct the depth of the tube');
-  await expect(page.getByText('10 of 11 correct')).toBeVisible();
+  await expect(page.getByText('10 of 11', { exact: true })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Missed signs' })).toBeVisible();
   await expect(page.getByText('Lung point', { exact: true })).toBeVisible();
   await expect(page.getByText('Practice case', { exact: true })).toBeVisible();

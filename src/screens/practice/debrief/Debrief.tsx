@@ -1,6 +1,6 @@
 import { useSelector } from '@legendapp/state/react';
 import { useState, type ReactElement } from 'react';
-import { Button, ButtonRow, Screen, SegmentedControl, Text } from '../../../../components';
+import { Button, Screen, SegmentedControl, Text } from '../../../../components';
 import { RunResultView } from '../../../components/result/RunResultView';
 import { useContent, usePracticeStore } from '../../../hooks/appState';
 import { useAnswerLock } from '../../../hooks/useAnswerLock';
@@ -36,24 +36,14 @@ export function Debrief({ attempt, onOpenCase }: DebriefProps): ReactElement {
   return (
     <Screen
       footer={
-        <ButtonRow>
+        nextCase && (
           <Button
-            label="Try again"
-            variant="secondary"
-            isFlexible
+            label="Next case"
+            accessibilityLabel={`Next case: ${nextCase.title}`}
             isDisabled={isLocked}
-            onPress={() => onOpenCase(practiceCase.id)}
+            onPress={() => onOpenCase(nextCase.id)}
           />
-          {nextCase && (
-            <Button
-              label="Next case"
-              accessibilityLabel={`Next case: ${nextCase.title}`}
-              isFlexible
-              isDisabled={isLocked}
-              onPress={() => onOpenCase(nextCase.id)}
-            />
-          )}
-        </ButtonRow>
+        )
       }
     >
       <ScoreCard attempt={attempt} />
@@ -75,6 +65,11 @@ export function Debrief({ attempt, onOpenCase }: DebriefProps): ReactElement {
       {sectionName === 'profile' && (
         <DebriefProfile profileId={practiceCase.profileId} findingTags={result.findingTags} />
       )}
+      <Button
+        label="Try this case again"
+        variant="secondary"
+        onPress={() => onOpenCase(practiceCase.id)}
+      />
     </Screen>
   );
 }

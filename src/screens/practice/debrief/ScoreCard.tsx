@@ -13,9 +13,9 @@ export function ScoreCard({ attempt }: { attempt: Attempt }): ReactElement {
   return (
     <Card padding={16} gap={8}>
       <StepQuestion title={practiceCase.title} prompt={profile.name} />
-      <Text variant="result" isTabular>
+      <Text variant="result">
         {correctCount}
-        <Text variant="headline" color="textMuted">{` of ${questionCount} correct`}</Text>
+        <Text variant="title" weight="semibold" color="textMuted">{` of ${questionCount}`}</Text>
       </Text>
       <SegmentBar
         colors={questions.map((question) =>

@@ -58,16 +58,24 @@ export function QuestionStep({
       </YStack>
     </FadeIn>
   );
-  // The diagnoses are too many to pin, so the call scrolls.
+  const nextButton = isAnswered && (
+    <Button label={getNextLabel(attempt, question)} isDisabled={isLocked} onPress={onNext} />
+  );
+
+  // At a step, Next stays under the explanation, so that a small phone does not hide the
+  // explanation behind it. The call's options are too many to pin, so they scroll.
   return (
     <StepLayout
       stepKey={stepKey}
-      answers={node && answers}
-      actions={
-        isAnswered && (
-          <Button label={getNextLabel(attempt, question)} isDisabled={isLocked} onPress={onNext} />
+      answers={
+        node && (
+          <>
+            {answers}
+            {nextButton}
+          </>
         )
       }
+      actions={!node && nextButton}
     >
       <YStack marginTop={node ? -8 : 8}>
         {node && (
@@ -94,7 +102,7 @@ export function QuestionStep({
         <>
           {answers}
           <FindingsSoFar attempt={attempt} />
-          <VitalSigns vitals={practiceCase.vitals} />
+          {!isAnswered && <VitalSigns vitals={practiceCase.vitals} />}
         </>
       )}
     </StepLayout>
