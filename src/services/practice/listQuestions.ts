@@ -7,7 +7,7 @@ import { listExpectedAnswers, resolveFinding } from './caseFindings';
 import { evaluateFindingValues, type CaseMeasurement } from './caseMeasurement';
 import { selectScan, type CaseScan } from './caseScans';
 
-export interface QuestionOption {
+interface QuestionOption {
   id: string;
   label: string;
   description?: string;
