@@ -11,12 +11,13 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { XStack } from '@tamagui/stacks';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { SCREEN_PADDING } from './theme/metrics';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Toast {
   kind: 'success' | 'error';
@@ -46,9 +47,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const [toast, setToast] = useState<Toast>();
   const [hostIds, setHostIds] = useState<string[]>([]);
 
+  useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timeout = setTimeout(() => setToast(undefined), TOAST_KINDS[toast.kind].durationMs);
     return () => clearTimeout(timeout);
   }, [toast]);

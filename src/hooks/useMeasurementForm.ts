@@ -33,11 +33,14 @@ export interface MeasurementFormState {
   clearFields(): void;
 }
 
-export function useMeasurementForm(calculator: MeasurementCalculator): MeasurementFormState {
+export function useMeasurementForm(
+  calculator: MeasurementCalculator,
+  initialModeId?: string,
+): MeasurementFormState {
   const { diameterUnit } = useSettings();
   const [beatCount, setBeatCount] = useState(1);
   const [{ form, settledForm }, setForms] = useState(() => {
-    const emptyForm = createForm(calculator);
+    const emptyForm = createForm(calculator, initialModeId);
     return { form: emptyForm, settledForm: emptyForm };
   });
   const isTyping = form !== settledForm;
@@ -55,7 +58,7 @@ export function useMeasurementForm(calculator: MeasurementCalculator): Measureme
   const clearFields = useCallback(() => {
     setBeatCount(1);
     setForms((forms) => {
-      const emptyForm = { ...createForm(calculator), modeId: forms.form.modeId };
+      const emptyForm = createForm(calculator, forms.form.modeId);
       return { form: emptyForm, settledForm: emptyForm };
     });
   }, [calculator]);

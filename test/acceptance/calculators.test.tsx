@@ -70,6 +70,7 @@ describe('VTI variation', () => {
     ['an error', { 'Baseline VTI': '205' }, 'Baseline VTI: Enter 1–60 cm.'],
   ])('%s is announced', async (_, textsByLabel, expectedText) => {
     await enterValues(textsByLabel);
+    await advanceTime(600);
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       expect.stringContaining(expectedText),
     );

@@ -279,6 +279,12 @@ describe('repeat', () => {
     expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
   });
 
+  test('a repeated calculation opens in the earlier mode', async () => {
+    const calculation = buildCalculation({ modeId: 'mechanical' });
+    await launchRepeat(buildCalculationRecord({ label: 'Bed 4', calculation }));
+    expect(screen.getByRole('radio', { name: 'Mechanical' })).toBeChecked();
+  });
+
   test('a repeated calculation starts with empty fields', async () => {
     await launchRepeat(buildCalculationRecord({ label: 'Bed 4' }));
     expect(screen.getByLabelText('Maximum diameter')).toHaveDisplayValue('');

@@ -48,6 +48,7 @@ export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactEle
       <CalculatorView
         calculatorId={calculatorId}
         overrideIds={overrideIds}
+        initialModeId={predecessor?.calculations[0]?.modeId}
         handling={{ renderAction, renderComparison }}
       />
       {calculationToSave && (

@@ -9,12 +9,14 @@ import { ScoreView } from './score/ScoreView';
 interface CalculatorViewProps {
   calculatorId: string;
   overrideIds?: readonly string[];
+  initialModeId?: string;
   handling: ResultHandling;
 }
 
 export function CalculatorView({
   calculatorId,
   overrideIds = [],
+  initialModeId,
   handling,
 }: CalculatorViewProps): ReactElement {
   const navigation = useNavigation();
@@ -30,5 +32,12 @@ export function CalculatorView({
   }
   // The key discards text that was typed for another calculator or in another unit.
   const key = `${calculatorId}/${diameterUnit}`;
-  return <MeasurementView key={key} calculator={calculator} handling={handling} />;
+  return (
+    <MeasurementView
+      key={key}
+      calculator={calculator}
+      initialModeId={initialModeId}
+      handling={handling}
+    />
+  );
 }

@@ -2,9 +2,19 @@ import X from 'lucide-react-native/icons/x';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { Button, IconButton } from '../../../components';
 import { useRunStore } from '../../hooks/appState';
+import type { Run } from '../../services/algorithm/run';
 import type { Calculation } from '../../services/calculators/calculation';
 import type { ScreenProps } from '../navigation/rootStack';
 import { CalculatorView } from './CalculatorView';
+
+/** Returns the mode of this calculator's last use in `run`, or else in the run that it repeats. */
+function findEarlierModeId(run: Run, calculatorId: string): string | undefined {
+  const calculations = [
+    ...run.calculations.map(({ calculation }) => calculation),
+    ...(run.predecessor?.calculations ?? []),
+  ];
+  return calculations.find((calculation) => calculation.calculatorId === calculatorId)?.modeId;
+}
 
 /** A calculator opened from a step. Only "Use result" changes the run. */
 export function StepCalculatorScreen({
@@ -39,5 +49,11 @@ export function StepCalculatorScreen({
     );
   }
 
-  return <CalculatorView calculatorId={calculatorId} handling={{ renderAction }} />;
+  return (
+    <CalculatorView
+      calculatorId={calculatorId}
+      initialModeId={findEarlierModeId(runStore.requireRun(), calculatorId)}
+      handling={{ renderAction }}
+    />
+  );
 }

@@ -11,6 +11,8 @@ export const calculationSchema = v.object({
   calculatorName: v.string(),
   /** Such as "IVC". */
   calculatorShortName: v.string(),
+  /** Present when the calculator has modes. A repeat opens in the same one. */
+  modeId: v.optional(v.string()),
   inputs: v.array(observationSchema),
   resultLabel: v.string(),
   result: quantitySchema,

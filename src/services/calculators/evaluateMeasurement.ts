@@ -69,7 +69,7 @@ function applyMethod(
   calculator: MeasurementCalculator,
   method: Method,
   fieldValues: Values,
-  inputs: Observation[],
+  entered: Pick<Calculation, 'modeId' | 'inputs'>,
 ): MeasurementResult | undefined {
   const mainOutput = calculateOutput(method.result, fieldValues);
   if (!mainOutput) return undefined;
@@ -92,7 +92,7 @@ function applyMethod(
 
   const calculation: Calculation = {
     ...describeVerdict(calculator, band, cautions),
-    inputs,
+    ...entered,
     resultLabel: mainOutput.label,
     result: mainOutput.value,
     secondaryResults: [...secondaryOutputs, ...scaleResults],
@@ -114,7 +114,10 @@ export function evaluateMeasurement(
 
   const inputs = listInputs(calculator, form.modeId, validation);
   for (const method of listMethods(calculator, form.modeId)) {
-    const result = applyMethod(calculator, method, validation.values, inputs);
+    const result = applyMethod(calculator, method, validation.values, {
+      modeId: form.modeId,
+      inputs,
+    });
     if (result) return { status: 'valid', result };
   }
   return { status: 'incomplete' };

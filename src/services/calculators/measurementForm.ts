@@ -9,9 +9,10 @@ export interface MeasurementForm {
   isUnitConfirmed: boolean;
 }
 
-export function createForm(calculator: MeasurementCalculator): MeasurementForm {
+/** Returns an empty form in mode `modeId`, or in the first mode when the calculator has no such one. */
+export function createForm(calculator: MeasurementCalculator, modeId?: string): MeasurementForm {
   return {
-    modeId: calculator.modeSwitch?.modes[0]?.id,
+    modeId: (findMode(calculator, modeId) ?? calculator.modeSwitch?.modes[0])?.id,
     textsByFieldId: {},
     isUnitConfirmed: false,
   };

@@ -19,6 +19,11 @@ test('pairs the result and the inputs of the same quantity', () => {
   ]);
 });
 
+test('omits the earlier interpretation beside a time-critical one', () => {
+  const measurements = listMeasurements([earlier], [buildCalculation({ tone: 'critical' })]);
+  expect(measurements.map(({ label }) => label)).toEqual(['Collapsibility', 'Maximum']);
+});
+
 test('does not pair collapsibility with distensibility', () => {
   const current = buildCalculation({ resultLabel: 'Distensibility' });
   expect(listMeasurements([earlier], [current])).toMatchObject([

@@ -47,13 +47,18 @@ function getObservationId({ id, value }: Observation): string {
   return typeof value === 'string' ? id : `${id}/${value.unit}`;
 }
 
-function listDetails({ interpretation, secondaryResults, inputs }: Calculation): Observation[] {
+function listDetails(calculation: Calculation, hasInterpretation: boolean): Observation[] {
+  const { interpretation, secondaryResults, inputs } = calculation;
   const verdict = { id: 'interpretation', label: 'Interpretation', value: interpretation };
-  return [verdict, ...secondaryResults, ...inputs];
+  return [...(hasInterpretation ? [verdict] : []), ...secondaryResults, ...inputs];
 }
 
 function compareDetails(earlier: Calculation, current: Calculation): MeasurementComparison[] {
-  return pairById(listDetails(earlier), listDetails(current), getObservationId).map((pair) => ({
+  // An earlier verdict, such as a deferral, must not be read beside a time-critical one.
+  const hasInterpretation = current.tone !== 'critical';
+  const earlierDetails = listDetails(earlier, hasInterpretation);
+  const currentDetails = listDetails(current, hasInterpretation);
+  return pairById(earlierDetails, currentDetails, getObservationId).map((pair) => ({
     id: pair.id,
     label: pair.latest.label,
     earlierValue: pair.earlier?.value,

@@ -10,12 +10,17 @@ import { MeasurementFormView } from './MeasurementFormView';
 
 interface MeasurementViewProps {
   calculator: MeasurementCalculator;
+  initialModeId?: string;
   handling: ResultHandling;
 }
 
 /** Holds the form, which the plain layout and the guided leg raise share. */
-export function MeasurementView({ calculator, handling }: MeasurementViewProps): ReactElement {
-  const state = useMeasurementForm(calculator);
+export function MeasurementView({
+  calculator,
+  initialModeId,
+  handling,
+}: MeasurementViewProps): ReactElement {
+  const state = useMeasurementForm(calculator, initialModeId);
   const [openGuide, setOpenGuide] = useState<LegRaiseGuide>();
   const closeGuide = useCallback(() => setOpenGuide(undefined), []);
   return openGuide ? (

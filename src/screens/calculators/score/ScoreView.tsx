@@ -1,5 +1,5 @@
 import { useSelector } from '@legendapp/state/react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { BulletList, Card, Screen, Section, Text } from '../../../../components';
 import { SourceLinks } from '../../../components/SourceLinks';
 import { useContent, useSettings } from '../../../hooks/appState';
@@ -35,12 +35,9 @@ function ScoreFooter({ calculator, store, handling }: ScoreReaderProps): ReactEl
   );
 }
 
-/** Hidden under an override, since the earlier interpretation may be a deferral. */
-function ScoreComparison({ calculator, store, handling }: ScoreReaderProps): ReactElement | null {
+function ScoreComparison({ calculator, store, handling }: ScoreReaderProps): ReactNode {
   const result = useScoreResult(calculator, store);
-  if (!result || calculator.overrideVerdicts.some(({ id }) => id === result.verdict.id))
-    return null;
-  return <>{handling.renderComparison?.(result.calculation)}</>;
+  return result && handling.renderComparison?.(result.calculation);
 }
 
 /** Selects only the verdict, so that a tick within one band does not render the table. */
