@@ -1,9 +1,8 @@
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { CARD_RADIUS, Icon, MIN_TOUCH_SIZE, ScanTheme, Text, Touchable } from '../../../components';
+import { CARD_RADIUS, MIN_TOUCH_SIZE, ScanTheme, Text } from '../../../components';
 import { scanColors } from './drawing/paints';
+import { PauseButton } from './PauseButton';
 import type { PauseState } from './usePause';
 
 interface ScanPanelProps extends PauseState {
@@ -16,10 +15,9 @@ interface ScanPanelProps extends PauseState {
 /** The dark card around scenes, with their caption and pause control. */
 export function ScanPanel({
   captionParts,
-  isPaused,
-  togglePause,
   style,
   children,
+  ...pauseState
 }: ScanPanelProps): ReactElement {
   return (
     <ScanTheme>
@@ -36,13 +34,7 @@ export function ScanPanel({
         >
           {['Illustration', ...captionParts].filter(Boolean).join(' · ')}
         </Text>
-        <Touchable
-          aria-label={isPaused ? 'Play illustration' : 'Pause illustration'}
-          onPress={togglePause}
-          style={styles.pauseButton}
-        >
-          <Icon icon={isPaused ? Play : Pause} size={16} color="text" />
-        </Touchable>
+        <PauseButton {...pauseState} />
       </View>
     </ScanTheme>
   );
@@ -55,15 +47,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CARD_RADIUS,
     overflow: 'hidden',
-  },
-  pauseButton: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingBottom: 10,
   },
 });

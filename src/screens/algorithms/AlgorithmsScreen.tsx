@@ -3,6 +3,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, ListRow, RowGroup, Text, Touchable, XStack } from '../../../components';
+import { usePause } from '../../components/illustrations/usePause';
 import { TabScreen } from '../../components/TabScreen';
 import { useRunStarter } from '../../components/useRunStarter';
 import { useContent } from '../../hooks/appState';
@@ -14,6 +15,7 @@ export function AlgorithmsScreen(): ReactElement {
   const navigation = useNavigation();
   const { algorithms, manifest } = useContent();
   const { requestRun, discardDialog } = useRunStarter();
+  const pauseState = usePause();
   return (
     <TabScreen title="Algorithms">
       <RejectedDraftNotice />
@@ -22,6 +24,7 @@ export function AlgorithmsScreen(): ReactElement {
         <AlgorithmCard
           key={algorithm.id}
           algorithm={algorithm}
+          pauseState={pauseState}
           onPress={() => requestRun({ algorithmId: algorithm.id })}
         />
       ))}

@@ -42,7 +42,6 @@ function PanelView({ panel, crop, scale, children }: PanelViewProps): ReactEleme
         source={OVERLAY_IMAGES[overlayName]}
         resizeMode="stretch"
         fadeDuration={0}
-
         onLoadEnd={() => setIsOverlayLoaded(true)}
         style={getPosition(SCENE_BOUNDS, viewBox, (scale * frame.width) / viewBox.width)}
       />
