@@ -1,8 +1,6 @@
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import {
-  BulletList,
-  Card,
   IconTile,
   LIST_CONTENT_STYLE,
   ListRow,
@@ -12,6 +10,7 @@ import {
   Text,
   YStack,
 } from '../../../components';
+import { BulletSection } from '../../../components/BulletSection';
 import { getCalculatorIcon } from '../../components/calculatorIcons';
 import { SourceLinks } from '../../components/SourceLinks';
 import { TermChips } from '../../components/TermChips';
@@ -26,22 +25,6 @@ import { ProfileRow } from './ProfileRow';
 
 /** The scroll offset from which the navigation bar names the profile. */
 const TITLE_OFFSET = 56;
-
-function BulletSection({
-  title,
-  items,
-}: {
-  title: string;
-  items: readonly string[];
-}): ReactElement {
-  return (
-    <Section title={title}>
-      <Card padding={16}>
-        <BulletList items={items} />
-      </Card>
-    </Section>
-  );
-}
 
 /** Opened from a result, with `findingTags`, it leads with management. Otherwise with the scan. */
 export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): ReactElement {

@@ -1,7 +1,9 @@
-import { memoizeByContent } from './memoizeByContent';
+import { memoizeByObject } from '../cache/memoizeByObject';
+import type { Content } from '../content/contentSchema';
 import { buildSearchIndex } from './searchIndex';
 
-export const getGlossaryIndex = memoizeByContent((content) =>
+/** Each index is built on first use, and not at launch. */
+export const getGlossaryIndex = memoizeByObject((content: Content) =>
   buildSearchIndex(
     content.glossary,
     ({ abbreviation, term, synonyms = [], definition }) => ({
@@ -14,7 +16,7 @@ export const getGlossaryIndex = memoizeByContent((content) =>
   ),
 );
 
-export const getProfileIndex = memoizeByContent((content) =>
+export const getProfileIndex = memoizeByObject((content: Content) =>
   buildSearchIndex(
     content.profiles,
     ({ name, synonyms, signature, keyFindings, description }) => ({

@@ -1,6 +1,6 @@
+import { memoizeByObject } from '../cache/memoizeByObject';
 import type { Content } from '../content/contentSchema';
 import type { GlossaryTerm } from '../content/schemas/referenceCollections';
-import { memoizeByContent } from './memoizeByContent';
 import { normalizeText } from './normalizeText';
 
 interface TermMatch {
@@ -18,7 +18,7 @@ interface Candidate extends TermMatch {
 const ACRONYM = /^[A-Z]+$/;
 
 /** Maps a word to the glossary names that start with it, longest first. */
-const getCandidatesByFirstWord = memoizeByContent((content) => {
+const getCandidatesByFirstWord = memoizeByObject((content: Content) => {
   const candidatesByFirstWord = new Map<string | undefined, Candidate[]>();
   for (const term of content.glossary) {
     for (const name of [term.term, term.abbreviation ?? [], term.synonyms ?? []].flat()) {
