@@ -29,6 +29,7 @@ export function Text({
       fontFamily={`$${weight}`}
       color={`$${color}`}
       textAlign="left"
+      minWidth={0}
       aria-level={textProps.role === 'heading' ? 2 : undefined}
       style={isTabular ? TABULAR_STYLE : undefined}
       {...useFontMetrics(variant, maxScale)}

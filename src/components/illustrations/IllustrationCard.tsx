@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE, useLayoutScale } from '../../../components';
+import { useAreAnswersPinned } from '../step/useAreAnswersPinned';
 import { FittedScene, SCENE_ASPECT_RATIO } from './FittedScene';
 import { ScanPanel } from './ScanPanel';
 import { useIllustration } from './useIllustration';
@@ -9,8 +10,7 @@ import { usePause } from './usePause';
 const SCENE_MARGIN = 6;
 const MIN_SCENE_HEIGHT = 150;
 
-/** In a window shorter than this, at 100% text, a step scrolls anyway and its scene is larger. */
-const SCROLLING_WINDOW_HEIGHT = 700;
+/** Applies when the whole step scrolls anyway. */
 const MIN_SCROLLING_SCENE_HEIGHT = 200;
 
 /** In a window narrower than this, at 100% text, the controls reach the apex of a sector. */
@@ -37,7 +37,7 @@ export function IllustrationCard({
 }: IllustrationCardProps): ReactElement {
   const { definition, scene } = useIllustration(illustrationId);
   const pauseState = usePause();
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const { scale } = useLayoutScale();
 
   const hasControls = Children.toArray(children).length > 0;
@@ -45,8 +45,7 @@ export function IllustrationCard({
   const hasFreeCorners =
     scene.panels[0]?.overlayName === 'sector' && width / scale >= NARROW_WINDOW_WIDTH;
   const marginTop = hasControls && !hasFreeCorners ? MIN_TOUCH_SIZE - SCENE_MARGIN : SCENE_MARGIN;
-  const minHeight =
-    height / scale < SCROLLING_WINDOW_HEIGHT ? MIN_SCROLLING_SCENE_HEIGHT : MIN_SCENE_HEIGHT;
+  const minHeight = useAreAnswersPinned() ? MIN_SCENE_HEIGHT : MIN_SCROLLING_SCENE_HEIGHT;
 
   return (
     <ScanPanel

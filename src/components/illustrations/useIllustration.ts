@@ -2,7 +2,7 @@ import { useContent } from '../../hooks/appState';
 import { getById } from '../../services/content/getById';
 import type { IllustrationDefinition } from '../../services/content/schemas/illustrationCollections';
 import type { Scene } from './drawing/scene';
-import { memoizeByObject } from './rendering/memoizeByObject';
+import { memoizeByObject } from '../../services/cache/memoizeByObject';
 import { createScene } from './scenes/createScene';
 
 const getScene = memoizeByObject(createScene);

@@ -1,17 +1,17 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { Screen, useLayoutScale } from '../../../components';
-
-/** Below this window height, in points at 100% text, pinned answers would hide the question. */
-const MIN_PINNED_LAYOUT_HEIGHT = 700;
+import { useAreAnswersPinned } from './useAreAnswersPinned';
 
 interface StepLayoutProps {
   /** Changes with the step, which scrolls back to the top. */
   stepKey: string;
   /** Pinned under the navigation bar. */
   header?: ReactNode;
-  /** The progress, the question and the illustration. */
+  /** The progress, the question and anything that the user needs to answer it. */
   children: ReactNode;
+  /** Follows the answers when the whole step scrolls, so that it does not push them out of view. */
+  aid?: ReactNode;
   answers: ReactNode;
   actions?: ReactNode;
 }
@@ -21,13 +21,13 @@ export function StepLayout({
   stepKey,
   header,
   children,
+  aid,
   answers,
   actions,
 }: StepLayoutProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
-  const { height } = useWindowDimensions();
-  const { scale, isStacked } = useLayoutScale();
-  const areAnswersPinned = height / scale >= MIN_PINNED_LAYOUT_HEIGHT;
+  const { isStacked } = useLayoutScale();
+  const areAnswersPinned = useAreAnswersPinned();
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
@@ -51,6 +51,7 @@ export function StepLayout({
       {children}
       {!areAnswersPinned && answers}
       {!areAnswersPinned && isStacked && actions}
+      {aid}
     </Screen>
   );
 }

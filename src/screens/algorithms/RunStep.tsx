@@ -60,6 +60,7 @@ export function RunStep({ run, algorithm }: RunStepProps): ReactElement {
     <StepLayout
       stepKey={node.id}
       header={<StepAlerts algorithm={algorithm} path={run.path} isLocked={isLocked} />}
+      aid={<StepScan step={step} />}
       answers={
         <FadeIn key={node.id}>
           <YStack gap={6}>
@@ -106,7 +107,7 @@ export function RunStep({ run, algorithm }: RunStepProps): ReactElement {
         <Breadcrumb steps={steps} currentNodeId={node.id} onSelectStep={runStore.goToStep} />
         <StepQuestion title={node.title} prompt={node.prompt} />
       </YStack>
-      {node.causes ? <CauseList node={node} /> : <StepScan step={step} />}
+      {node.causes && <CauseList node={node} />}
     </StepLayout>
   );
 }

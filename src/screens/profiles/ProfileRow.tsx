@@ -16,6 +16,7 @@ export function ProfileRow({ profile, onPress }: ProfileRowProps): ReactElement 
       leading={
         <IllustrationThumbnail illustrationId={profile.illustrationId} width={60} height={52} />
       }
+      trailing={null}
       onPress={onPress}
     />
   );

@@ -48,6 +48,7 @@ export function DisclaimerScreen(): ReactElement {
     <Screen safeEdges={['top', 'bottom']} footer={!isStacked && acceptanceControls}>
       <YStack
         flexGrow={1}
+        maxHeight={isStacked ? undefined : 360}
         justifyContent="center"
         gap={4}
         paddingTop={24}

@@ -51,6 +51,14 @@ export const runMixedShockTour: Tour = async (page, capture) => {
   await capture('3-resume');
   await startRun(page, 'Dyspnea');
   await capture('4-discard');
+
+  await page.evaluate(() => {
+    const draft = JSON.parse(localStorage.getItem('history:draft') ?? '');
+    draft.run.contentVersion = '0.9.0';
+    localStorage.setItem('history:draft', JSON.stringify(draft));
+  });
+  await openApp(page);
+  await capture('5-outdated-draft');
 };
 
 export const runDyspneaTour: Tour = async (page, capture) => {

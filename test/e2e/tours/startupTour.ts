@@ -5,6 +5,9 @@ export const runStartupTour: Tour = async (page, capture) => {
   await openApp(page, 'corrupt-content');
   await capture('content-error');
 
+  await openApp(page, 'content-update');
+  await capture('disclaimer-after-update');
+
   await page.evaluate(() => {
     const settings = JSON.parse(localStorage.getItem('settings:settings') ?? '');
     delete settings.disclaimerAcceptedVersion;

@@ -11,7 +11,7 @@ import Svg, {
 } from 'react-native-svg';
 import { isMoving } from '../drawing/scene';
 import type { Brush, Gradient, Layer, Rect, SceneForm } from '../drawing/scene';
-import { memoizeByObject } from './memoizeByObject';
+import { memoizeByObject } from '../../../services/cache/memoizeByObject';
 import { getLayerFrame, interpolateKeyframes, sampleKeyframes } from './sampleLayer';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);

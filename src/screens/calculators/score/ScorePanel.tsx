@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
-import { Text, TONE_COLORS, useAnnouncement, XStack, YStack } from '../../../../components';
+import {
+  Text,
+  TONE_COLORS,
+  useAnnouncement,
+  useLayoutScale,
+  XStack,
+  YStack,
+} from '../../../../components';
 import { useSettings } from '../../../hooks/appState';
 import { describeCalculation } from '../../../services/calculators/describeCalculation';
 import { describeLimits } from '../../../services/calculators/describeConditions';
@@ -18,6 +25,7 @@ interface ScorePanelProps {
 /** The total with its verdict. While nothing is ticked, it lists the bands and selects none. */
 export function ScorePanel({ calculator, result }: ScorePanelProps): ReactElement {
   const { diameterUnit } = useSettings();
+  const { isStacked } = useLayoutScale();
   const { foreground, background } = TONE_COLORS[result?.verdict.tone ?? 'neutral'];
   const totalText = result ? formatValue(result.calculation.result, diameterUnit) : '0';
   useAnnouncement(result && describeCalculation(result.calculation, diameterUnit));
@@ -31,7 +39,7 @@ export function ScorePanel({ calculator, result }: ScorePanelProps): ReactElemen
       gap={14}
       alignItems="center"
     >
-      <Text variant="largeTitle" color={foreground} isTabular>
+      <Text variant={isStacked ? 'largeTitle' : 'result'} color={foreground} isTabular maxScale={1}>
         {totalText}
       </Text>
       <YStack flex={1} gap={1}>
