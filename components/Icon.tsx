@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TONE_COLORS, type ColorName, type Tone } from './theme/colors';
 import { useColors } from './theme/ThemeProvider';
@@ -12,7 +12,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 22,
   color = 'textMuted',
@@ -24,7 +24,7 @@ export function Icon({
       <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});
 
 interface IconTileProps {
   icon: LucideIcon;

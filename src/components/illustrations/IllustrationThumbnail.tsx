@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { scanColors } from './drawing/paints';
 import type { Rect } from './drawing/scene';
@@ -23,23 +23,34 @@ function expandToAspectRatio(rect: Rect, aspectRatio: number): Rect {
   };
 }
 
-/** The still form, cropped to the finding. It is decorative: the text beside it carries the meaning. */
-export const IllustrationThumbnail = memo(function IllustrationThumbnail({
+function ThumbnailScene({
   illustrationId,
   width,
   height,
 }: IllustrationThumbnailProps): ReactElement {
   const { scene } = useIllustration(illustrationId);
   return (
+    <SceneView
+      sceneKey={illustrationId}
+      scene={scene}
+      form="still"
+      phase={scene.stillPhase}
+      width={width}
+      crop={expandToAspectRatio(scene.thumbnailCrop, width / height)}
+    />
+  );
+}
+
+/** The still form, cropped to the finding. It is decorative: the text beside it carries the meaning. */
+export const IllustrationThumbnail = memo(function IllustrationThumbnail(
+  props: IllustrationThumbnailProps,
+): ReactElement {
+  const { illustrationId, width, height } = props;
+  // The scene renders after the text around it, so that it does not delay the response to a tap.
+  const isSceneDue = useDeferredValue(illustrationId, '') === illustrationId;
+  return (
     <View style={[styles.frame, { width, height }]}>
-      <SceneView
-        sceneKey={illustrationId}
-        scene={scene}
-        form="still"
-        phase={scene.stillPhase}
-        width={width}
-        crop={expandToAspectRatio(scene.thumbnailCrop, width / height)}
-      />
+      {isSceneDue && <ThumbnailScene {...props} />}
     </View>
   );
 });

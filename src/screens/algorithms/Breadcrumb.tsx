@@ -1,8 +1,35 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Fragment, useRef, type ReactElement } from 'react';
+import { Fragment, memo, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, FadeIn, Icon, SCREEN_PADDING } from '../../../components';
 import type { Step } from '../../services/algorithm/listSteps';
+import type { StepNode, StepOption } from '../../services/content/schemas/algorithmSchema';
+
+interface BreadcrumbItemProps {
+  node: StepNode;
+  option: StepOption;
+  isCurrent: boolean;
+  onSelectStep: (nodeId: string) => void;
+}
+
+const BreadcrumbItem = memo(function BreadcrumbItem({
+  node,
+  option,
+  isCurrent,
+  onSelectStep,
+}: BreadcrumbItemProps): ReactElement {
+  return (
+    <FadeIn>
+      <Chip
+        label={option.summary}
+        accessibilityLabel={`Go to ${node.title}: ${option.summary}`}
+        tone={isCurrent ? 'accent' : 'neutral'}
+        maxScale={1.3}
+        onPress={() => onSelectStep(node.id)}
+      />
+    </FadeIn>
+  );
+});
 
 interface BreadcrumbProps {
   steps: readonly Step[];
@@ -31,15 +58,12 @@ export function Breadcrumb({
       {items.map(({ node, option }, itemIndex) => (
         <Fragment key={node.id}>
           {itemIndex > 0 && <Icon icon={ChevronRight} size={14} />}
-          <FadeIn>
-            <Chip
-              label={option.summary}
-              accessibilityLabel={`Go to ${node.title}: ${option.summary}`}
-              tone={node.id === currentNodeId ? 'accent' : 'neutral'}
-              maxScale={1.3}
-              onPress={() => onSelectStep(node.id)}
-            />
-          </FadeIn>
+          <BreadcrumbItem
+            node={node}
+            option={option}
+            isCurrent={node.id === currentNodeId}
+            onSelectStep={onSelectStep}
+          />
         </Fragment>
       ))}
     </ScrollView>

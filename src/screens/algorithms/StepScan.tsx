@@ -1,6 +1,6 @@
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { Chip, ScanTheme, Sheet, XStack } from '../../../components';
 import { IllustrationCard } from '../../components/illustrations/IllustrationCard';
 import { IllustrationComparison } from '../../components/illustrations/IllustrationComparison';
@@ -11,7 +11,8 @@ import type { Step } from '../../services/algorithm/listSteps';
 export function StepScan({ step: { node, option } }: { step: Step }): ReactElement | null {
   const [openSheet, setOpenSheet] = useState<'howToScan' | 'compare'>();
   const closeSheet = (): void => setOpenSheet(undefined);
-  const illustrationId = option?.illustrationId ?? node.illustrationId;
+  // Deferred, so that drawing the next scene does not delay the next question.
+  const illustrationId = useDeferredValue(option?.illustrationId ?? node.illustrationId);
   if (!illustrationId) return null;
 
   const comparisonItems = node.options.flatMap(({ illustrationId, label }) =>
