@@ -11,7 +11,6 @@ export { Disclosure } from './Disclosure';
 export { EmptyState } from './EmptyState';
 export { FadeIn } from './FadeIn';
 export { Icon, IconTile } from './Icon';
-export { Input } from './Input';
 export { ListRow } from './ListRow';
 export { LIST_CONTENT_STYLE, Screen } from './Screen';
 export { Section, SectionHeader } from './Section';

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import Layers from 'lucide-react-native/icons/layers';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { BulletList, Callout, Card, IconTile, Section, Text, YStack } from '../../../components';
 import type { StepCalculation } from '../../services/algorithm/run';
 import type { ResultProfile, RunResult } from '../../services/algorithm/runResult';
@@ -44,6 +44,8 @@ export function RunResultView({
   const { alerts, summary, likely, possible, notExcluded } = result;
   const cardProps = { result, hasLinks, onOpenStep };
   const cautions = alerts.filter(({ severity }) => severity === 'caution');
+  // The answers are below the fold, so they render after the alerts and the ranking.
+  const areAnswersDue = useDeferredValue(true, false);
   return (
     <>
       <CriticalAlerts alerts={alerts.filter(({ severity }) => severity === 'critical')} />
@@ -111,14 +113,16 @@ export function RunResultView({
           ))}
         </Section>
       )}
-      <Section title="Your findings">
-        <AnswerRows
-          steps={result.steps}
-          calculations={calculations}
-          onOpenStep={onOpenStep}
-          onOpenCalculation={onOpenCalculation}
-        />
-      </Section>
+      {areAnswersDue && (
+        <Section title="Your findings">
+          <AnswerRows
+            steps={result.steps}
+            calculations={calculations}
+            onOpenStep={onOpenStep}
+            onOpenCalculation={onOpenCalculation}
+          />
+        </Section>
+      )}
     </>
   );
 }

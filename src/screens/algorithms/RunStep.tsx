@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Button, ButtonRow, FadeIn, YStack } from '../../../components';
 import { MeasurementLine } from '../../components/MeasurementLine';
 import { BlockProgress } from '../../components/step/BlockProgress';
@@ -39,6 +39,10 @@ export function RunStep({ run, algorithm }: RunStepProps): ReactElement {
   const calculator = node.calculator && getById(calculators, node.calculator.calculatorId);
   const measurement = run.calculations.find(({ nodeId }) => nodeId === node.id);
 
+  // Deferred, so that drawing the next scan does not delay the next question.
+  const deferredNode = useDeferredValue(node);
+  const deferredOption = useDeferredValue(option);
+
   useAndroidBack(isFirstStep ? undefined : runStore.goToPreviousStep);
 
   function openResultIfCompleted(): void {
@@ -60,7 +64,7 @@ export function RunStep({ run, algorithm }: RunStepProps): ReactElement {
     <StepLayout
       stepKey={node.id}
       header={<StepAlerts algorithm={algorithm} path={run.path} isLocked={isLocked} />}
-      aid={<StepScan step={step} />}
+      aid={<StepScan node={deferredNode} option={deferredOption} />}
       answers={
         <FadeIn key={node.id}>
           <YStack gap={6}>

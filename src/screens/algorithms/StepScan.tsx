@@ -1,6 +1,6 @@
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Chip, ScanTheme, Sheet, XStack } from '../../../components';
 import { IllustrationCard } from '../../components/illustrations/IllustrationCard';
 import { IllustrationComparison } from '../../components/illustrations/IllustrationComparison';
@@ -8,11 +8,10 @@ import { HowToScanSheet } from '../../components/step/HowToScanSheet';
 import type { Step } from '../../services/algorithm/listSteps';
 
 /** The moving illustration of a step, with its "How to scan" and "Compare" sheets. */
-export function StepScan({ step: { node, option } }: { step: Step }): ReactElement | null {
+export const StepScan = memo(function StepScan({ node, option }: Step): ReactElement | null {
   const [openSheet, setOpenSheet] = useState<'howToScan' | 'compare'>();
   const closeSheet = (): void => setOpenSheet(undefined);
-  // Deferred, so that drawing the next scene does not delay the next question.
-  const illustrationId = useDeferredValue(option?.illustrationId ?? node.illustrationId);
+  const illustrationId = option?.illustrationId ?? node.illustrationId;
   if (!illustrationId) return null;
 
   const comparisonItems = node.options.flatMap(({ illustrationId, label }) =>
@@ -44,4 +43,4 @@ export function StepScan({ step: { node, option } }: { step: Step }): ReactEleme
       </Sheet>
     </>
   );
-}
+});
