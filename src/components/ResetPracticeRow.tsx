@@ -1,14 +1,12 @@
-import { useState, type ReactElement } from 'react';
-import { ConfirmDialog, ListRow, useShowToast } from '../../components';
+import { type ReactElement } from 'react';
+import { DestructiveRow, useShowToast } from '../../components';
 import { usePracticeStore } from '../hooks/appState';
 
 export function ResetPracticeRow(): ReactElement {
   const practiceStore = usePracticeStore();
   const showToast = useShowToast();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   function resetScores(): void {
-    setIsConfirming(false);
     showToast(
       practiceStore.resetScores()
         ? { kind: 'success', message: 'Practice scores reset' }
@@ -17,21 +15,12 @@ export function ResetPracticeRow(): ReactElement {
   }
 
   return (
-    <>
-      <ListRow
-        title="Reset practice scores"
-        titleColor="critical"
-        trailing={null}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title="Reset practice scores?"
-        message="This erases your score for every practice case. Your history is kept. This cannot be undone."
-        confirmLabel="Reset scores"
-        onConfirm={resetScores}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
+    <DestructiveRow
+      title="Reset practice scores"
+      dialogTitle="Reset practice scores?"
+      dialogMessage="This erases your score for every practice case. Your history is kept. This cannot be undone."
+      confirmLabel="Reset scores"
+      onConfirm={resetScores}
+    />
   );
 }

@@ -1,8 +1,14 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, type ReactElement } from 'react';
-import { Button, EmptyState, useAnnouncement, YStack } from '../../../components';
-import { GroupedList, type GroupedListProps } from '../../../components/GroupedList';
-import { SearchField } from '../../../components/SearchField';
+import {
+  Button,
+  EmptyState,
+  GroupedList,
+  SearchField,
+  useAnnouncement,
+  YStack,
+  type GroupedListProps,
+} from '../../../components';
 import { useSearchQuery } from '../../hooks/useSearchQuery';
 import type { SearchEntry } from '../../services/search/searchIndex';
 import { searchItems } from '../../services/search/searchItems';

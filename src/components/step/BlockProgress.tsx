@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text, Touchable, XStack, YStack } from '../../../components';
+import { ProgressBar, Text, Touchable, XStack } from '../../../components';
 import type { Step } from '../../services/algorithm/listSteps';
 import type { Algorithm } from '../../services/content/schemas/algorithmSchema';
 
@@ -33,13 +33,7 @@ export function BlockProgress({
             onPress={() => firstStep && onSelectStep?.(firstStep.node.id)}
             style={styles.block}
           >
-            <YStack height={4} borderRadius={2} backgroundColor="$border" overflow="hidden">
-              <YStack
-                height={4}
-                width={`${(100 * answeredCount) / blockSteps.length}%`}
-                backgroundColor="$accent"
-              />
-            </YStack>
+            <ProgressBar fraction={answeredCount / blockSteps.length} height={4} />
             <Text
               variant="caption"
               weight={isCurrent ? 'semibold' : 'medium'}

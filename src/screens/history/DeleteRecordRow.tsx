@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState, type ReactElement } from 'react';
-import { ConfirmDialog, Icon, ListRow, RowGroup, useShowToast } from '../../../components';
+import { useRef, type ReactElement } from 'react';
+import { DestructiveRow, Icon, RowGroup, useShowToast } from '../../../components';
 import { useHistoryStore } from '../../hooks/appState';
 import type { HistoryEntry } from '../../services/history/recordStorage';
 
@@ -10,7 +10,6 @@ export function DeleteRecordRow({ entry }: { entry: HistoryEntry }): ReactElemen
   const navigation = useNavigation();
   const historyStore = useHistoryStore();
   const showToast = useShowToast();
-  const [isConfirming, setIsConfirming] = useState(false);
   // Keeps a double tap from going back twice.
   const isDeletedRef = useRef(false);
   const hasCalculations =
@@ -20,7 +19,6 @@ export function DeleteRecordRow({ entry }: { entry: HistoryEntry }): ReactElemen
 
   function deleteRecord(): void {
     if (isDeletedRef.current) return;
-    setIsConfirming(false);
     isDeletedRef.current = historyStore.deleteRecord(entry.key);
     if (isDeletedRef.current) {
       showToast({ kind: 'success', message: 'Record deleted' });
@@ -31,24 +29,15 @@ export function DeleteRecordRow({ entry }: { entry: HistoryEntry }): ReactElemen
   }
 
   return (
-    <>
-      <RowGroup>
-        <ListRow
-          title="Delete record"
-          titleColor="critical"
-          leading={<Icon icon={Trash} color="critical" />}
-          trailing={null}
-          onPress={() => setIsConfirming(true)}
-        />
-      </RowGroup>
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title="Delete this record?"
-        message={`${hasCalculations ? 'The calculations of this run are deleted with it. ' : ''}This cannot be undone.`}
+    <RowGroup>
+      <DestructiveRow
+        title="Delete record"
+        leading={<Icon icon={Trash} color="critical" />}
+        dialogTitle="Delete this record?"
+        dialogMessage={`${hasCalculations ? 'The calculations of this run are deleted with it. ' : ''}This cannot be undone.`}
         confirmLabel="Delete"
         onConfirm={deleteRecord}
-        onCancel={() => setIsConfirming(false)}
       />
-    </>
+    </RowGroup>
   );
 }

@@ -1,7 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { GroupedCell, LIST_CONTENT_STYLE, SCREEN_PADDING, Text, YStack } from '../../../components';
-import { ChipGroup } from '../../../components/ChipGroup';
+import {
+  ChipGroup,
+  GroupedCell,
+  LIST_CONTENT_STYLE,
+  SCREEN_PADDING,
+  Text,
+  YStack,
+} from '../../../components';
 import { useContent } from '../../hooks/appState';
 import { getById } from '../../services/content/getById';
 import type { ProfileComparison } from '../../services/content/schemas/referenceCollections';

@@ -1,6 +1,7 @@
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import {
+  BulletSection,
   IconTile,
   LIST_CONTENT_STYLE,
   ListRow,
@@ -10,7 +11,6 @@ import {
   Text,
   YStack,
 } from '../../../components';
-import { BulletSection } from '../../../components/BulletSection';
 import { getCalculatorIcon } from '../../components/calculatorIcons';
 import { SourceLinks } from '../../components/SourceLinks';
 import { TermChips } from '../../components/TermChips';

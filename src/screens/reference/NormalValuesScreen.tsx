@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { RowGroup, Screen, Text, YStack } from '../../../components';
-import { ChipGroup } from '../../../components/ChipGroup';
+import { ChipGroup, RowGroup, Screen, Text, YStack } from '../../../components';
 import { NormalValueRow } from '../../components/reference/NormalValueRow';
 import { useContent } from '../../hooks/appState';
 

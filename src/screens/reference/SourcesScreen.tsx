@@ -1,7 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { Callout, Screen, Text, YStack } from '../../../components';
-import { GroupedList } from '../../../components/GroupedList';
+import { Callout, GroupedList, Screen, Text, YStack } from '../../../components';
 import { Citation } from '../../components/reference/Citation';
 import { useContent } from '../../hooks/appState';
 import type { Source } from '../../services/content/schemas/sourceSchema';

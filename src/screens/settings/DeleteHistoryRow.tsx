@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { ConfirmDialog, ListRow, useShowToast } from '../../../components';
+import { type ReactElement } from 'react';
+import { DestructiveRow, useShowToast } from '../../../components';
 import { useHistoryStore, useRunStore } from '../../hooks/appState';
 
 /** Stays enabled with an empty history: it also erases the remains of singly deleted records. */
@@ -7,10 +7,8 @@ export function DeleteHistoryRow(): ReactElement {
   const historyStore = useHistoryStore();
   const runStore = useRunStore();
   const showToast = useShowToast();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   function deleteHistory(): void {
-    setIsConfirming(false);
     if (historyStore.deleteAllRecords()) {
       runStore.discardRun();
       showToast({ kind: 'success', message: 'History deleted' });
@@ -20,21 +18,12 @@ export function DeleteHistoryRow(): ReactElement {
   }
 
   return (
-    <>
-      <ListRow
-        title="Delete all history"
-        titleColor="critical"
-        trailing={null}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        title="Delete all history?"
-        message="Every saved record and any run in progress is erased for good. Settings are kept."
-        confirmLabel="Delete all"
-        onConfirm={deleteHistory}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
+    <DestructiveRow
+      title="Delete all history"
+      dialogTitle="Delete all history?"
+      dialogMessage="Every saved record and any run in progress is erased for good. Settings are kept."
+      confirmLabel="Delete all"
+      onConfirm={deleteHistory}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import {
   Card,
+  ProgressBar,
   Text,
   useAnnouncement,
   useLayoutScale,
@@ -53,11 +54,7 @@ export function TimerCard({ guide, timer, isStopped = false }: TimerCardProps): 
           </Text>
         </YStack>
       </XStack>
-      {isCountdown && (
-        <YStack height={8} borderRadius={4} backgroundColor="$border" overflow="hidden">
-          <YStack height={8} width={`${progress * 100}%`} backgroundColor="$accent" />
-        </YStack>
-      )}
+      {isCountdown && <ProgressBar fraction={progress} height={8} />}
     </Card>
   );
 }

@@ -2,13 +2,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useRef, type ReactElement } from 'react';
 import {
   Icon,
+  NumberField,
   Text,
   useAnnouncement,
   useLayoutScale,
   XStack,
   YStack,
+  type NumberFieldHandle,
 } from '../../../../components';
-import { NumberField, type NumberFieldHandle } from '../../../../components/NumberField';
 import { useSettings } from '../../../hooks/appState';
 import type { MeasurementFormState } from '../../../hooks/useMeasurementForm';
 import { getDisplayUnit } from '../../../services/calculators/fieldUnits';

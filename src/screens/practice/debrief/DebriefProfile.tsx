@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Section, YStack } from '../../../../components';
-import { BulletSection } from '../../../../components/BulletSection';
+import { BulletSection, Section, YStack } from '../../../../components';
 import { SourceLinks } from '../../../components/SourceLinks';
 import { useContent } from '../../../hooks/appState';
 import { getById } from '../../../services/content/getById';

@@ -1,7 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { Callout, RowGroup, Section } from '../../../../components';
-import { BulletSection } from '../../../../components/BulletSection';
+import { BulletSection, Callout, RowGroup, Section } from '../../../../components';
 import { isCorrect, type Attempt } from '../../../services/practice/attempt';
 import type { Question } from '../../../services/practice/listQuestions';
 import { QuestionReview } from './QuestionReview';
