@@ -3,7 +3,7 @@ import { Text, XStack, YStack } from '../../../components';
 import { useSettings } from '../../hooks/appState';
 import type { NormalValue } from '../../services/content/schemas/referenceCollections';
 import { formatRange } from '../../services/reference/formatRange';
-import { SourceLinks } from '../SourceLinks';
+import { SourceLinks } from './SourceLinks';
 
 /** The range moves under its label when both do not fit on one line. */
 function RangeLine({ range, children }: { range?: string; children: ReactNode }): ReactElement {

@@ -5,8 +5,8 @@ import { useContent } from '../../hooks/appState';
 import { getById } from '../../services/content/getById';
 import type { GlossaryTerm } from '../../services/content/schemas/referenceCollections';
 import { IllustrationCard } from '../illustrations/IllustrationCard';
-import { SourceLinks } from '../SourceLinks';
 import { NormalValueRow } from './NormalValueRow';
+import { SourceLinks } from './SourceLinks';
 
 interface TermSheetProps {
   term: GlossaryTerm;

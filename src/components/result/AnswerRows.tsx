@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { ListRow, RowGroup, YStack } from '../../../components';
 import type { StepCalculation } from '../../services/algorithm/run';
 import type { ResultStep } from '../../services/algorithm/runResult';
-import { MeasurementLine } from '../MeasurementLine';
+import { MeasurementLine } from '../calculation/MeasurementLine';
 
 function describeAnswer({ answer, isAssessed }: ResultStep): string {
   if (!answer) return 'Not assessed';

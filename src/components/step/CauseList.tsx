@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { BulletList, Card, Text } from '../../../components';
 import type { StepNode } from '../../services/content/schemas/algorithmSchema';
-import { TermChips } from '../TermChips';
+import { TermChips } from '../reference/TermChips';
 
 /** Stands in for the illustration on a step that needs no scan. */
 export function CauseList({ node }: { node: StepNode }): ReactElement {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { BulletList, Card, Sheet } from '../../../components';
 import type { StepNode } from '../../services/content/schemas/algorithmSchema';
 import { ProbePosition } from '../positions/ProbePosition';
-import { SourceLinks } from '../SourceLinks';
-import { TermChips } from '../TermChips';
+import { SourceLinks } from '../reference/SourceLinks';
+import { TermChips } from '../reference/TermChips';
 
 interface HowToScanSheetProps {
   node: StepNode;

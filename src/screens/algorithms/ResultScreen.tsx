@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Button, Screen, useAnnouncement } from '../../../components';
-import { CalculationSheet } from '../../components/CalculationSheet';
-import { RunComparison } from '../../components/RepeatComparison';
+import { CalculationSheet } from '../../components/calculation/CalculationSheet';
+import { RunComparison } from '../../components/history/RepeatComparison';
 import { RunResultView } from '../../components/result/RunResultView';
-import { SaveRunSheet } from '../../components/SaveRunSheet';
 import { useContent, useRunStore } from '../../hooks/appState';
 import { evaluateRun } from '../../services/algorithm/evaluateRun';
 import type { Run } from '../../services/algorithm/run';
@@ -11,6 +10,7 @@ import type { RunResult } from '../../services/algorithm/runResult';
 import type { Calculation } from '../../services/calculators/calculation';
 import { getById } from '../../services/content/getById';
 import type { ScreenProps } from '../navigation/rootStack';
+import { SaveRunSheet } from './SaveRunSheet';
 
 function describeResult({ alerts, summary, likely }: RunResult): string {
   const criticalAlerts = alerts.filter(({ severity }) => severity === 'critical');
@@ -62,19 +62,18 @@ export function ResultScreen({ navigation }: ScreenProps<'Result'>): ReactElemen
         onOpenStep={openStep}
         onOpenCalculation={({ calculation }) => setOpenCalculation(calculation)}
       />
-      <SaveRunSheet
-        isOpen={isSaveSheetOpen}
-        run={run}
-        result={result}
-        onClose={() => setIsSaveSheetOpen(false)}
-        onSaved={closeSavedRun}
-      />
-      {openCalculation && (
-        <CalculationSheet
-          calculation={openCalculation}
-          onClose={() => setOpenCalculation(undefined)}
+      {isSaveSheetOpen && (
+        <SaveRunSheet
+          run={run}
+          result={result}
+          onClose={() => setIsSaveSheetOpen(false)}
+          onSaved={closeSavedRun}
         />
       )}
+      <CalculationSheet
+        calculation={openCalculation}
+        onClose={() => setOpenCalculation(undefined)}
+      />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
 import { useDeferredValue, type ReactElement } from 'react';
 import { Button, ButtonRow, FadeIn, YStack } from '../../../components';
-import { MeasurementLine } from '../../components/MeasurementLine';
+import { MeasurementLine } from '../../components/calculation/MeasurementLine';
 import { BlockProgress } from '../../components/step/BlockProgress';
 import { CauseList } from '../../components/step/CauseList';
 import { StepLayout } from '../../components/step/StepLayout';

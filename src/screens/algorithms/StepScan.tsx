@@ -1,7 +1,7 @@
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import { memo, useState, type ReactElement } from 'react';
-import { Chip, ScanTheme, Sheet, XStack } from '../../../components';
+import { Chip, Sheet, XStack } from '../../../components';
 import { IllustrationCard } from '../../components/illustrations/IllustrationCard';
 import { IllustrationComparison } from '../../components/illustrations/IllustrationComparison';
 import { HowToScanSheet } from '../../components/step/HowToScanSheet';
@@ -20,22 +20,20 @@ export const StepScan = memo(function StepScan({ node, option }: Step): ReactEle
   return (
     <>
       <IllustrationCard illustrationId={illustrationId} isFlexible>
-        <ScanTheme>
-          <XStack justifyContent="space-between" paddingHorizontal={10} paddingTop={2}>
-            <Chip
-              label="How to scan"
-              icon={Crosshair}
-              maxScale={1.1}
-              onPress={() => setOpenSheet('howToScan')}
-            />
-            <Chip
-              label="Compare"
-              icon={Columns2}
-              maxScale={1.1}
-              onPress={() => setOpenSheet('compare')}
-            />
-          </XStack>
-        </ScanTheme>
+        <XStack justifyContent="space-between" paddingHorizontal={10} paddingTop={2}>
+          <Chip
+            label="How to scan"
+            icon={Crosshair}
+            maxScale={1.1}
+            onPress={() => setOpenSheet('howToScan')}
+          />
+          <Chip
+            label="Compare"
+            icon={Columns2}
+            maxScale={1.1}
+            onPress={() => setOpenSheet('compare')}
+          />
+        </XStack>
       </IllustrationCard>
       {openSheet === 'howToScan' && <HowToScanSheet node={node} onClose={closeSheet} />}
       <Sheet isOpen={openSheet === 'compare'} title={node.title} onClose={closeSheet}>

@@ -2,12 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components';
-import { CalculationComparison } from '../../components/RepeatComparison';
-import { SaveCalculationSheet } from '../../components/SaveCalculationSheet';
+import { CalculationComparison } from '../../components/history/RepeatComparison';
 import { useServices } from '../../hooks/appState';
 import type { Calculation } from '../../services/calculators/calculation';
 import type { ScreenProps } from '../navigation/rootStack';
 import { CalculatorView } from './CalculatorView';
+import { SaveCalculationSheet } from './SaveCalculationSheet';
 
 /** A calculator on its own, whose result can be saved to History. */
 export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactElement {
@@ -53,7 +53,6 @@ export function CalculatorScreen({ route }: ScreenProps<'Calculator'>): ReactEle
       />
       {calculationToSave && (
         <SaveCalculationSheet
-          isOpen
           calculation={calculationToSave}
           predecessor={predecessor}
           onClose={() => setCalculationToSave(undefined)}

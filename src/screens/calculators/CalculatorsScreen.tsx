@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { IconTile, ListRow, RowGroup, Section } from '../../../components';
-import { getCalculatorIcon } from '../../components/calculatorIcons';
+import { getCalculatorIcon } from '../../components/calculation/calculatorIcons';
 import { TabScreen } from '../../components/TabScreen';
 import { useContent } from '../../hooks/appState';
 

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { BulletList, Card, Disclosure, Section, Text } from '../../../components';
 import { IllustrationCard } from '../../components/illustrations/IllustrationCard';
-import { SourceLinks } from '../../components/SourceLinks';
+import { SourceLinks } from '../../components/reference/SourceLinks';
 import type { Calculator, Mode } from '../../services/content/schemas/calculatorSchema';
 
 interface MeasuringHelpProps {

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { Icon, RowGroup, Section, Text, TONE_COLORS, XStack, YStack } from '../../../components';
-import { SourceLinks } from '../../components/SourceLinks';
+import { SourceLinks } from '../../components/reference/SourceLinks';
 import { RULE_SEPARATOR } from '../../services/calculators/describeConditions';
 import type { Threshold, ThresholdTable } from '../../services/calculators/listThresholds';
 import type { Verdict } from '../../services/content/schemas/calculatorSchema';

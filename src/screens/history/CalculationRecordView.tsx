@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { CalculationSummary } from '../../components/CalculationSummary';
-import { CalculationComparison } from '../../components/RepeatComparison';
+import { CalculationSummary } from '../../components/calculation/CalculationSummary';
+import { CalculationComparison } from '../../components/history/RepeatComparison';
 import type { CalculationRecord } from '../../services/history/historyRecord';
 
 export function CalculationRecordView({ record }: { record: CalculationRecord }): ReactElement {

@@ -5,7 +5,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ReactElement } from 'react';
 import { IconTile, ListRow, Text, useLayoutScale } from '../../../components';
-import { getCalculatorIcon } from '../../components/calculatorIcons';
+import { getCalculatorIcon } from '../../components/calculation/calculatorIcons';
 import { useSettings } from '../../hooks/appState';
 import { formatTime } from '../../services/history/formatTime';
 import { getEntryTimestamp } from '../../services/history/groupEntriesByDay';

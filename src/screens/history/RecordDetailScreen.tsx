@@ -1,7 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { EmptyState, HeaderButton, Screen } from '../../../components';
-import { AnnotationSheet } from '../../components/AnnotationSheet';
+import { AnnotationSheet } from '../../components/history/AnnotationSheet';
 import { useHistoryStore } from '../../hooks/appState';
 import type { HistoryRecord } from '../../services/history/historyRecord';
 import type { ScreenProps } from '../navigation/rootStack';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { CalculationSheet } from '../../components/CalculationSheet';
-import { RunComparison } from '../../components/RepeatComparison';
+import { CalculationSheet } from '../../components/calculation/CalculationSheet';
+import { RunComparison } from '../../components/history/RepeatComparison';
 import { RunResultView } from '../../components/result/RunResultView';
 import { useContent } from '../../hooks/appState';
 import type { Calculation } from '../../services/calculators/calculation';

@@ -5,7 +5,6 @@ import { FONT_FAMILIES, useActiveColorScheme, useColors } from '../../../compone
 import { renderAlgorithmRoutes } from '../algorithms/algorithmRoutes';
 import { renderCalculatorRoutes } from '../calculators/calculatorRoutes';
 import { renderHistoryRoutes } from '../history/historyRoutes';
-import { renderLicenseRoutes } from '../licenses/licenseRoutes';
 import { renderPracticeRoutes } from '../practice/practiceRoutes';
 import { renderProfileRoutes } from '../profiles/profileRoutes';
 import { renderReferenceRoutes } from '../reference/referenceRoutes';
@@ -61,7 +60,6 @@ export function RootNavigator(): ReactElement {
         {renderReferenceRoutes()}
         {renderHistoryRoutes()}
         {renderSettingsRoutes()}
-        {renderLicenseRoutes()}
         {renderPracticeRoutes()}
       </Stack.Navigator>
     </NavigationContainer>

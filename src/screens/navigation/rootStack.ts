@@ -6,7 +6,6 @@ import {
 import type { AlgorithmParamList } from '../algorithms/algorithmRoutes';
 import type { CalculatorParamList } from '../calculators/calculatorRoutes';
 import type { HistoryParamList } from '../history/historyRoutes';
-import type { LicenseParamList } from '../licenses/licenseRoutes';
 import type { PracticeParamList } from '../practice/practiceRoutes';
 import type { ProfileParamList } from '../profiles/profileRoutes';
 import type { ReferenceParamList } from '../reference/referenceRoutes';
@@ -21,7 +20,6 @@ type RootParamList = {
   ReferenceParamList &
   HistoryParamList &
   SettingsParamList &
-  LicenseParamList &
   PracticeParamList;
 
 export type ScreenProps<RouteName extends keyof RootParamList> = NativeStackScreenProps<

@@ -11,9 +11,9 @@ import {
   Text,
   YStack,
 } from '../../../components';
-import { getCalculatorIcon } from '../../components/calculatorIcons';
-import { SourceLinks } from '../../components/SourceLinks';
-import { TermChips } from '../../components/TermChips';
+import { getCalculatorIcon } from '../../components/calculation/calculatorIcons';
+import { SourceLinks } from '../../components/reference/SourceLinks';
+import { TermChips } from '../../components/reference/TermChips';
 import { useContent } from '../../hooks/appState';
 import { getById } from '../../services/content/getById';
 import { listProfileTexts } from '../../services/reference/listProfileTexts';

@@ -8,11 +8,11 @@ import {
   Text,
   useShowToast,
 } from '../../../components';
-import { ResetPracticeRow } from '../../components/ResetPracticeRow';
 import { useContent, useServices, useSettings, useSettingsStore } from '../../hooks/appState';
 import type { Settings } from '../../services/settings/settings';
 import type { ScreenProps } from '../navigation/rootStack';
 import { DeleteHistoryRow } from './DeleteHistoryRow';
+import { ResetPracticeRow } from './ResetPracticeRow';
 import { TextSizeControl } from './TextSizeControl';
 
 const APPEARANCE_OPTIONS = [

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Stack } from '../navigation/rootStack';
 import { AcceptedDisclaimerScreen } from './AcceptedDisclaimerScreen';
+import { LicensesScreen } from './LicensesScreen';
 import { PrivacyScreen } from './PrivacyScreen';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -8,6 +9,7 @@ export type SettingsParamList = {
   Settings: undefined;
   Disclaimer: undefined;
   Privacy: undefined;
+  Licenses: undefined;
 };
 
 export function renderSettingsRoutes(): ReactElement {
@@ -16,6 +18,7 @@ export function renderSettingsRoutes(): ReactElement {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Disclaimer" component={AcceptedDisclaimerScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Callout, Card, Text, TONE_COLORS, useAnnouncement, YStack } from '../../../../components';
-import { ObservationRows } from '../../../components/ObservationRows';
-import { ResultValue } from '../../../components/ResultValue';
+import { ObservationRows } from '../../../components/calculation/ObservationRows';
+import { ResultValue } from '../../../components/calculation/ResultValue';
 import { useSettings } from '../../../hooks/appState';
 import type { MeasurementFormState } from '../../../hooks/useMeasurementForm';
 import { buildGauge } from '../../../services/calculators/buildGauge';

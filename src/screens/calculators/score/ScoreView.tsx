@@ -1,7 +1,7 @@
 import { useSelector } from '@legendapp/state/react';
 import type { ReactElement, ReactNode } from 'react';
 import { BulletList, Card, Screen, Section, Text } from '../../../../components';
-import { SourceLinks } from '../../../components/SourceLinks';
+import { SourceLinks } from '../../../components/reference/SourceLinks';
 import { useContent, useSettings } from '../../../hooks/appState';
 import { useScoreStore, type ScoreStore } from '../../../hooks/useScoreStore';
 import { evaluateScore, type ScoreResult } from '../../../services/calculators/evaluateScore';

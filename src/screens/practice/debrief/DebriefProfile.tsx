@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { BulletSection, Section, YStack } from '../../../../components';
-import { SourceLinks } from '../../../components/SourceLinks';
+import { SourceLinks } from '../../../components/reference/SourceLinks';
 import { useContent } from '../../../hooks/appState';
 import { getById } from '../../../services/content/getById';
 import { ProfileManagement } from '../../profiles/ProfileManagement';

@@ -1,7 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, XStack } from '../../components';
+import { Icon, Text, XStack } from '../../../components';
 
 interface ChangeRowProps {
   label: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ListRow, RowGroup } from '../../components';
-import { useSettings } from '../hooks/appState';
-import { formatValue, type Observation } from '../services/calculators/quantity';
+import { ListRow, RowGroup } from '../../../components';
+import { useSettings } from '../../hooks/appState';
+import { formatValue, type Observation } from '../../services/calculators/quantity';
 
 export function ObservationRows({
   observations,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Sheet } from '../../components';
-import type { Calculation } from '../services/calculators/calculation';
+import { Sheet } from '../../../components';
+import type { Calculation } from '../../services/calculators/calculation';
 import { CalculationSummary } from './CalculationSummary';
 
 interface CalculationSheetProps {

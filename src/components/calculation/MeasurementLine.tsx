@@ -1,10 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
-import { Icon, Text, Touchable, XStack, YStack } from '../../components';
-import { useSettings } from '../hooks/appState';
-import type { Calculation } from '../services/calculators/calculation';
-import { formatValue } from '../services/calculators/quantity';
+import { Icon, Text, Touchable, XStack, YStack } from '../../../components';
+import { useSettings } from '../../hooks/appState';
+import type { Calculation } from '../../services/calculators/calculation';
+import { formatValue } from '../../services/calculators/quantity';
 
 interface MeasurementLineProps {
   calculation: Calculation;

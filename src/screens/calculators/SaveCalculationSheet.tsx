@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useHistoryStore } from '../hooks/appState';
-import type { Calculation } from '../services/calculators/calculation';
-import type { Predecessor } from '../services/history/predecessor';
-import { AnnotationSheet } from './AnnotationSheet';
+import { AnnotationSheet } from '../../components/history/AnnotationSheet';
+import { useHistoryStore } from '../../hooks/appState';
+import type { Calculation } from '../../services/calculators/calculation';
+import type { Predecessor } from '../../services/history/predecessor';
 
 interface SaveCalculationSheetProps {
-  isOpen: boolean;
   calculation: Calculation;
   predecessor?: Predecessor;
   /** Called once, after the write. The caller closes the sheet. */
@@ -14,13 +13,11 @@ interface SaveCalculationSheetProps {
 }
 
 export function SaveCalculationSheet({
-  isOpen,
   calculation,
   predecessor,
   ...callbacks
-}: SaveCalculationSheetProps): ReactElement | null {
+}: SaveCalculationSheetProps): ReactElement {
   const historyStore = useHistoryStore();
-  if (!isOpen) return null;
   return (
     <AnnotationSheet
       title="Save result"

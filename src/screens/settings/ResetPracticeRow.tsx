@@ -1,6 +1,6 @@
 import { type ReactElement } from 'react';
-import { DestructiveRow, useShowToast } from '../../components';
-import { usePracticeStore } from '../hooks/appState';
+import { DestructiveRow, useShowToast } from '../../../components';
+import { usePracticeStore } from '../../hooks/appState';
 
 export function ResetPracticeRow(): ReactElement {
   const practiceStore = usePracticeStore();

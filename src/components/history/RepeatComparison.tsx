@@ -1,24 +1,24 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement, ReactNode } from 'react';
-import { Callout, IconTile, ListRow, RowGroup, Section } from '../../components';
-import { useSettings } from '../hooks/appState';
-import type { StepCalculation } from '../services/algorithm/run';
-import type { RunResult } from '../services/algorithm/runResult';
-import type { Calculation } from '../services/calculators/calculation';
-import { formatValue, type DiameterUnit } from '../services/calculators/quantity';
+import { Callout, IconTile, ListRow, RowGroup, Section } from '../../../components';
+import { useSettings } from '../../hooks/appState';
+import type { StepCalculation } from '../../services/algorithm/run';
+import type { RunResult } from '../../services/algorithm/runResult';
+import type { Calculation } from '../../services/calculators/calculation';
+import { formatValue, type DiameterUnit } from '../../services/calculators/quantity';
 import {
   compareFindings,
   compareProfiles,
   type FindingComparison,
-} from '../services/history/compareFindings';
+} from '../../services/history/compareFindings';
 import {
   compareMeasurements,
   type MeasurementComparison,
-} from '../services/history/compareMeasurements';
-import { formatDateTime, formatElapsedTime } from '../services/history/formatTime';
-import type { Predecessor } from '../services/history/predecessor';
-import { joinParts } from '../services/history/summarizeRecord';
+} from '../../services/history/compareMeasurements';
+import { formatDateTime, formatElapsedTime } from '../../services/history/formatTime';
+import type { Predecessor } from '../../services/history/predecessor';
+import { joinParts } from '../../services/history/summarizeRecord';
 import { ChangeRow } from './ChangeRow';
 
 interface ComparisonProps {

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useHistoryStore } from '../hooks/appState';
-import type { Run } from '../services/algorithm/run';
-import type { RunResult } from '../services/algorithm/runResult';
-import { AnnotationSheet } from './AnnotationSheet';
+import { AnnotationSheet } from '../../components/history/AnnotationSheet';
+import { useHistoryStore } from '../../hooks/appState';
+import type { Run } from '../../services/algorithm/run';
+import type { RunResult } from '../../services/algorithm/runResult';
 
 interface SaveRunSheetProps {
-  isOpen: boolean;
   run: Run;
   result: RunResult;
   /** Called once, after the write. The caller closes the sheet and discards the run. */
@@ -13,14 +12,8 @@ interface SaveRunSheetProps {
   onClose: () => void;
 }
 
-export function SaveRunSheet({
-  isOpen,
-  run,
-  result,
-  ...callbacks
-}: SaveRunSheetProps): ReactElement | null {
+export function SaveRunSheet({ run, result, ...callbacks }: SaveRunSheetProps): ReactElement {
   const historyStore = useHistoryStore();
-  if (!isOpen) return null;
   return (
     <AnnotationSheet
       title="Save run"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text } from '../../components';
-import { formatValue, type Quantity } from '../services/calculators/quantity';
+import { Text } from '../../../components';
+import { formatValue, type Quantity } from '../../services/calculators/quantity';
 
 /** The main number of a calculation in large figures. No calculator's result is a diameter. */
 export function ResultValue({ quantity }: { quantity: Quantity }): ReactElement {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Card, Section, Text, TONE_COLORS, YStack } from '../../components';
-import type { Calculation } from '../services/calculators/calculation';
+import { Card, Section, Text, TONE_COLORS, YStack } from '../../../components';
+import type { Calculation } from '../../services/calculators/calculation';
 import { ObservationRows } from './ObservationRows';
 import { ResultValue } from './ResultValue';
 

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { Chip, XStack } from '../../components';
-import { useContent } from '../hooks/appState';
-import type { GlossaryTerm } from '../services/content/schemas/referenceCollections';
-import { findTerms } from '../services/search/findTerms';
-import { TermSheet } from './reference/TermSheet';
+import { Chip, XStack } from '../../../components';
+import { useContent } from '../../hooks/appState';
+import type { GlossaryTerm } from '../../services/content/schemas/referenceCollections';
+import { findTerms } from '../../services/search/findTerms';
+import { TermSheet } from './TermSheet';
 
 /**
  * The glossary terms that occur in `texts`. A definition opens in a sheet that is a child of the

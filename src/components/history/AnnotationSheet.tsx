@@ -10,14 +10,14 @@ import {
   TextField,
   useAnnouncement,
   useShowToast,
-} from '../../components';
+} from '../../../components';
 import {
   countExcessCharacters,
   isValidAnnotation,
   MAX_CHARACTER_COUNTS,
   type Annotation,
-} from '../services/history/annotation';
-import { countCharacters } from '../services/history/countCharacters';
+} from '../../services/history/annotation';
+import { countCharacters } from '../../services/history/countCharacters';
 
 const DISCARD_QUESTION = 'Discard what you typed?';
 const FAILURE_MESSAGE = 'Could not save. Your text is still here. Free up storage and try again.';

@@ -1,11 +1,11 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Icon, Sheet, Text, Touchable, XStack } from '../../components';
-import { useContent } from '../hooks/appState';
-import { getById } from '../services/content/getById';
-import type { Source } from '../services/content/schemas/sourceSchema';
-import { Citation } from './reference/Citation';
+import { Card, Icon, Sheet, Text, Touchable, XStack } from '../../../components';
+import { useContent } from '../../hooks/appState';
+import { getById } from '../../services/content/getById';
+import type { Source } from '../../services/content/schemas/sourceSchema';
+import { Citation } from './Citation';
 
 /** Source names that open their citation. The sheet is a child, so it works inside a modal. */
 export function SourceLinks({ sourceIds }: { sourceIds: readonly string[] }): ReactElement {
