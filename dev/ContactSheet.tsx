@@ -8,7 +8,7 @@ import { SceneLabels } from '../src/components/illustrations/rendering/SceneLabe
 import { SceneView } from '../src/components/illustrations/rendering/SceneView';
 import { createScene } from '../src/components/illustrations/scenes/createScene';
 import { requireContent } from '../src/services/content/loadContent';
-import type { IllustrationDefinition } from '../src/services/content/schemas/illustrationCollections';
+import type { IllustrationDefinition } from '../src/services/content/schemas/illustrationSchema';
 
 const SCENE_WIDTH = 320;
 const THUMBNAIL_WIDTH = 64;

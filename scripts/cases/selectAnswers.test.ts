@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { listStepNodes } from '../../src/services/content/checks/checkAlgorithmGraph';
+import { listStepNodes } from '../../src/services/content/listStepNodes';
 import { content } from '../../test/shippedContent';
 import { caseFindingsSchema, type CaseFindings } from './caseSchema';
 import { selectAnswers } from './selectAnswers';

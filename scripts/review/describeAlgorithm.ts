@@ -1,7 +1,7 @@
 import { listRulesInTieOrder } from '../../src/services/algorithm/rankProfiles';
-import { listStepNodes } from '../../src/services/content/checks/checkAlgorithmGraph';
 import type { Content } from '../../src/services/content/contentSchema';
 import { getById } from '../../src/services/content/getById';
+import { listStepNodes } from '../../src/services/content/listStepNodes';
 import type {
   Algorithm,
   ProfileRule,

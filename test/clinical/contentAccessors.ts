@@ -1,6 +1,6 @@
-import { listStepNodes } from '../../src/services/content/checks/checkAlgorithmGraph';
 import type { Content } from '../../src/services/content/contentSchema';
 import { getById } from '../../src/services/content/getById';
+import { listStepNodes } from '../../src/services/content/listStepNodes';
 
 // Accessors for tests that break a copy of the content.
 

@@ -1,8 +1,8 @@
 import { useContent } from '../../hooks/appState';
-import { getById } from '../../services/content/getById';
-import type { IllustrationDefinition } from '../../services/content/schemas/illustrationCollections';
-import type { Scene } from './drawing/scene';
 import { memoizeByObject } from '../../services/cache/memoizeByObject';
+import { getById } from '../../services/content/getById';
+import type { IllustrationDefinition } from '../../services/content/schemas/illustrationSchema';
+import type { Scene } from './drawing/scene';
 import { createScene } from './scenes/createScene';
 
 const getScene = memoizeByObject(createScene);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useColors } from '../../../components';
-import type { UltrasoundView } from '../../services/content/schemas/viewCollections';
+import type { UltrasoundView } from '../../services/content/schemas/ultrasoundViewSchema';
 import { PROBE_SITES } from './probeSites';
 
 interface ProbeShape {

@@ -1,4 +1,4 @@
-import type { UltrasoundView } from '../../services/content/schemas/viewCollections';
+import type { UltrasoundView } from '../../services/content/schemas/ultrasoundViewSchema';
 
 export type OrganGroup = 'heart' | 'venaCava' | 'lungs' | 'liverAndKidney' | 'femoralVessels';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text, XStack, YStack } from '../../../components';
 import { useSettings } from '../../hooks/appState';
-import type { NormalValue } from '../../services/content/schemas/referenceCollections';
+import type { NormalValue } from '../../services/content/schemas/referenceSchemas';
 import { formatRange } from '../../services/reference/formatRange';
 import { SourceLinks } from './SourceLinks';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Chip, XStack } from '../../../components';
 import { useContent } from '../../hooks/appState';
-import type { GlossaryTerm } from '../../services/content/schemas/referenceCollections';
+import type { GlossaryTerm } from '../../services/content/schemas/referenceSchemas';
 import { findTerms } from '../../services/search/findTerms';
 import { TermSheet } from './TermSheet';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, RowGroup, Section, Sheet, Text, YStack } from '../../../components';
 import { useContent } from '../../hooks/appState';
 import { getById } from '../../services/content/getById';
-import type { GlossaryTerm } from '../../services/content/schemas/referenceCollections';
+import type { GlossaryTerm } from '../../services/content/schemas/referenceSchemas';
 import { IllustrationCard } from '../illustrations/IllustrationCard';
 import { NormalValueRow } from './NormalValueRow';
 import { SourceLinks } from './SourceLinks';

@@ -4,7 +4,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { Card, IconTile, ListRow, RowGroup, Screen, Section, Text } from '../../../components';
 import { useContent, usePracticeStore } from '../../hooks/appState';
-import type { PracticeCase } from '../../services/content/schemas/practiceCollections';
+import type { PracticeCase } from '../../services/content/schemas/practiceCaseSchema';
 import type { Score } from '../../services/practice/scores';
 import type { ScreenProps } from '../navigation/rootStack';
 import { DIFFICULTY_LABELS } from './difficultyLabels';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Card, ScanTheme, Text, useLayoutScale, XStack, YStack } from '../../../components';
-import type { PracticeCase } from '../../services/content/schemas/practiceCollections';
+import type { PracticeCase } from '../../services/content/schemas/practiceCaseSchema';
 
 export function VitalSigns({ vitals }: Pick<PracticeCase, 'vitals'>): ReactElement {
   const { isStacked } = useLayoutScale();

@@ -1,4 +1,4 @@
-import type { PracticeCase } from '../../services/content/schemas/practiceCollections';
+import type { PracticeCase } from '../../services/content/schemas/practiceCaseSchema';
 
 export const DIFFICULTY_LABELS: Record<PracticeCase['difficulty'], string> = {
   basic: 'Basic',

@@ -10,7 +10,7 @@ import {
 } from '../../../components';
 import { useContent } from '../../hooks/appState';
 import { getById } from '../../services/content/getById';
-import type { ProfileComparison } from '../../services/content/schemas/referenceCollections';
+import type { ProfileComparison } from '../../services/content/schemas/referenceSchemas';
 import { listComparisonColumns } from '../../services/reference/listComparisonColumns';
 import { paginateColumns } from '../../services/reference/paginateColumns';
 import { ColumnMeasurer } from './ColumnMeasurer';

@@ -7,7 +7,7 @@ import { IconTile, ListRow, RowGroup, Text, YStack } from '../../../components';
 import { SearchTabScreen } from '../../components/reference/SearchTabScreen';
 import { TermSheet } from '../../components/reference/TermSheet';
 import { useContent } from '../../hooks/appState';
-import type { GlossaryTerm } from '../../services/content/schemas/referenceCollections';
+import type { GlossaryTerm } from '../../services/content/schemas/referenceSchemas';
 import { groupTerms } from '../../services/reference/groupTerms';
 import { getGlossaryIndex } from '../../services/search/contentIndexes';
 import { TermRow } from './TermRow';

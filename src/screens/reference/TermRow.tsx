@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable, useLayoutScale, YStack } from '../../../components';
-import type { GlossaryTerm } from '../../services/content/schemas/referenceCollections';
+import type { GlossaryTerm } from '../../services/content/schemas/referenceSchemas';
 
 interface TermRowProps {
   term: GlossaryTerm;

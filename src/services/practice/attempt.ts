@@ -3,7 +3,7 @@ import { answerStep, createRun, goToNextStep } from '../algorithm/runTransitions
 import type { Content } from '../content/contentSchema';
 import { getById } from '../content/getById';
 import type { Algorithm } from '../content/schemas/algorithmSchema';
-import type { PracticeCase } from '../content/schemas/practiceCollections';
+import type { PracticeCase } from '../content/schemas/practiceCaseSchema';
 import { listQuestions, type Question } from './listQuestions';
 import type { Score } from './scores';
 

@@ -1,6 +1,6 @@
 import type { StepAnswer } from '../algorithm/run';
 import type { Content } from '../content/contentSchema';
-import type { CaseFinding, PracticeCase } from '../content/schemas/practiceCollections';
+import type { CaseFinding, PracticeCase } from '../content/schemas/practiceCaseSchema';
 
 /** Returns the finding of a case at `nodeId`, with the shared finding's fields as defaults. */
 export function resolveFinding(

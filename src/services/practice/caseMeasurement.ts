@@ -4,7 +4,7 @@ import type { Content } from '../content/contentSchema';
 import { getById } from '../content/getById';
 import type { StepNode } from '../content/schemas/algorithmSchema';
 import type { MeasurementCalculator } from '../content/schemas/calculatorSchema';
-import type { CaseFinding } from '../content/schemas/practiceCollections';
+import type { CaseFinding } from '../content/schemas/practiceCaseSchema';
 
 export interface CaseMeasurement extends MeasurementResult {
   calculator: MeasurementCalculator;

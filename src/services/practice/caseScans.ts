@@ -1,7 +1,7 @@
 import type { Step } from '../algorithm/listSteps';
 import type { Content } from '../content/contentSchema';
 import { getById } from '../content/getById';
-import type { PracticeCase } from '../content/schemas/practiceCollections';
+import type { PracticeCase } from '../content/schemas/practiceCaseSchema';
 import { resolveFinding } from './caseFindings';
 
 export interface CaseScan {

@@ -1,4 +1,4 @@
-import type { PracticeCase } from '../content/schemas/practiceCollections';
+import type { PracticeCase } from '../content/schemas/practiceCaseSchema';
 import type { Scores } from './scores';
 
 /**

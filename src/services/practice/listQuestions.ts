@@ -2,7 +2,7 @@ import { listSteps, type Step } from '../algorithm/listSteps';
 import type { Content } from '../content/contentSchema';
 import { getById } from '../content/getById';
 import type { Algorithm, StepNode } from '../content/schemas/algorithmSchema';
-import type { PracticeCase } from '../content/schemas/practiceCollections';
+import type { PracticeCase } from '../content/schemas/practiceCaseSchema';
 import { listExpectedAnswers, resolveFinding } from './caseFindings';
 import { evaluateFindingValues, type CaseMeasurement } from './caseMeasurement';
 import { selectScan, type CaseScan } from './caseScans';

@@ -1,5 +1,5 @@
 import { formatValue, type DiameterUnit } from '../calculators/quantity';
-import type { NormalRange, NormalValue } from '../content/schemas/referenceCollections';
+import type { NormalRange, NormalValue } from '../content/schemas/referenceSchemas';
 
 /** Formats a range of `normalValue` with its unit, such as "52–72%", "> 17 mm" or "≤ 2.1 cm". */
 export function formatRange(

@@ -1,4 +1,4 @@
-import type { GlossaryTerm } from '../content/schemas/referenceCollections';
+import type { GlossaryTerm } from '../content/schemas/referenceSchemas';
 import { normalizeText } from '../search/normalizeText';
 
 interface TermGroup {

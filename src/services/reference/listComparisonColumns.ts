@@ -1,4 +1,4 @@
-import type { ProfileComparison } from '../content/schemas/referenceCollections';
+import type { ProfileComparison } from '../content/schemas/referenceSchemas';
 
 export interface ComparisonColumn {
   name: string;

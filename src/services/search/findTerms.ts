@@ -1,6 +1,6 @@
 import { memoizeByObject } from '../cache/memoizeByObject';
 import type { Content } from '../content/contentSchema';
-import type { GlossaryTerm } from '../content/schemas/referenceCollections';
+import type { GlossaryTerm } from '../content/schemas/referenceSchemas';
 import { normalizeText } from './normalizeText';
 
 interface TermMatch {

@@ -1,4 +1,4 @@
-import type { SpellingVariant } from '../content/schemas/referenceCollections';
+import type { SpellingVariant } from '../content/schemas/referenceSchemas';
 import { normalizeText } from './normalizeText';
 
 /** The searchable text of an item, in descending order of weight. */

@@ -1,4 +1,4 @@
-import type { SceneParameters } from '../../../services/content/schemas/illustrationCollections';
+import type { SceneParameters } from '../../../services/content/schemas/illustrationSchema';
 
 export type ParametersOf<Type extends SceneParameters['type']> = Extract<
   SceneParameters,

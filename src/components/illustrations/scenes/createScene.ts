@@ -1,4 +1,4 @@
-import type { SceneParameters } from '../../../services/content/schemas/illustrationCollections';
+import type { SceneParameters } from '../../../services/content/schemas/illustrationSchema';
 import type { Scene } from '../drawing/scene';
 import { createApicalScene } from './apicalScene';
 import { createFemoralVeinScene } from './femoralVeinScene';

@@ -1,10 +1,11 @@
 import { listBandIds } from '../../calculators/listBandIds';
 import type { Content } from '../contentSchema';
 import { getById } from '../getById';
+import { listStepNodes } from '../listStepNodes';
 import type { AdviceItem } from '../schemas/adviceSchema';
 import { algorithmIdSchema, type Algorithm, type StepNode } from '../schemas/algorithmSchema';
 import type { Profile } from '../schemas/profileSchema';
-import { checkAlgorithmGraph, listStepNodes } from './checkAlgorithmGraph';
+import { checkAlgorithmGraph } from './checkAlgorithmGraph';
 import { checkReferences, checkUniqueIds } from './checkIds';
 import { checkProfileRules } from './checkProfileRules';
 import { checkTags, listConditionTags } from './checkTags';

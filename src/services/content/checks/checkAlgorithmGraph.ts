@@ -1,3 +1,4 @@
+import { listStepNodes } from '../listStepNodes';
 import type { Algorithm, StepNode } from '../schemas/algorithmSchema';
 import { checkReferences, checkUniqueIds } from './checkIds';
 
@@ -27,10 +28,6 @@ export function checkAlgorithmGraph(algorithm: Algorithm): string[] {
       .filter((block) => !steps.some((step) => step.blockId === block.id))
       .map((block) => `Block "${block.id}" of algorithm "${id}" has no step`),
   ];
-}
-
-export function listStepNodes(algorithm: Algorithm): StepNode[] {
-  return algorithm.nodes.filter((node) => node.kind !== 'terminal');
 }
 
 function listNextNodeIds(step: StepNode): string[] {

@@ -1,5 +1,5 @@
 import type { Content } from '../contentSchema';
-import type { IllustrationDefinition } from '../schemas/illustrationCollections';
+import type { IllustrationDefinition } from '../schemas/illustrationSchema';
 import { checkUniqueIds } from './checkIds';
 
 function checkDiameters({ id, scene }: IllustrationDefinition): string[] {

@@ -1,6 +1,6 @@
 import { getCase } from '../../../../test/practiceAttempts';
 import { editContent } from '../../../../test/shippedContent';
-import type { PracticeCase } from '../schemas/practiceCollections';
+import type { PracticeCase } from '../schemas/practiceCaseSchema';
 import { checkPracticeContent } from './checkPracticeContent';
 
 const BROKEN_CASES: [string, (practiceCase: PracticeCase) => unknown][] = [

@@ -3,7 +3,7 @@ import { listExpectedAnswers, resolveFinding } from '../../practice/caseFindings
 import type { Content } from '../contentSchema';
 import { getById } from '../getById';
 import type { Algorithm, StepNode } from '../schemas/algorithmSchema';
-import type { PracticeCase } from '../schemas/practiceCollections';
+import type { PracticeCase } from '../schemas/practiceCaseSchema';
 import { checkReferences, checkUniqueIds } from './checkIds';
 
 function checkFinding(content: Content, practiceCase: PracticeCase, node: StepNode): string[] {

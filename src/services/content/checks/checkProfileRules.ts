@@ -1,7 +1,7 @@
 import type { Content } from '../contentSchema';
 import { getById } from '../getById';
+import { listStepNodes } from '../listStepNodes';
 import type { Algorithm, ProfileRule } from '../schemas/algorithmSchema';
-import { listStepNodes } from './checkAlgorithmGraph';
 import { checkReferences, checkUniqueIds } from './checkIds';
 import { checkTags, listConditionTags } from './checkTags';
 

@@ -1,5 +1,5 @@
 import type { Content } from '../contentSchema';
-import type { NormalRange, ProfileComparison } from '../schemas/referenceCollections';
+import type { NormalRange, ProfileComparison } from '../schemas/referenceSchemas';
 import { checkReferences, checkUniqueIds } from './checkIds';
 
 function checkGlossary(content: Content): string[] {

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { idSchema, textSchema } from './commonSchemas';
 
-const ultrasoundViewSchema = v.strictObject({
+export const ultrasoundViewSchema = v.strictObject({
   id: idSchema,
   name: textSchema,
   /** Selects the probe that is drawn. */
@@ -24,9 +24,5 @@ const ultrasoundViewSchema = v.strictObject({
   markerLabel: textSchema,
   technique: textSchema,
 });
-
-export const viewCollectionSchemas = {
-  ultrasoundViews: v.array(ultrasoundViewSchema),
-};
 
 export type UltrasoundView = v.InferOutput<typeof ultrasoundViewSchema>;

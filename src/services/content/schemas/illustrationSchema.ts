@@ -56,7 +56,7 @@ const sceneParametersSchema = v.variant('type', [
   v.strictObject({ type: v.literal('femoralVein'), hasThrombus: v.boolean() }),
 ]);
 
-const illustrationSchema = v.strictObject({
+export const illustrationSchema = v.strictObject({
   id: idSchema,
   name: textSchema,
   /** Follows "Illustration · ". */
@@ -71,10 +71,6 @@ const illustrationSchema = v.strictObject({
   /** Label text by the name of an anchor that the scene defines. */
   labels: v.record(idSchema, textSchema),
 });
-
-export const illustrationCollectionSchemas = {
-  illustrations: v.array(illustrationSchema),
-};
 
 export type IllustrationDefinition = v.InferOutput<typeof illustrationSchema>;
 export type SceneParameters = v.InferOutput<typeof sceneParametersSchema>;

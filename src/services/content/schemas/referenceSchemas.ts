@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { idListSchema, idSchema, textListSchema, textSchema } from './commonSchemas';
 import { profileSchema } from './profileSchema';
 
-const glossaryTermSchema = v.strictObject({
+export const glossaryTermSchema = v.strictObject({
   id: idSchema,
   term: textSchema,
   abbreviation: v.optional(textSchema),
@@ -37,7 +37,7 @@ const normalValueSchema = v.strictObject({
   sourceId: idSchema,
 });
 
-const normalValueTableSchema = v.strictObject({
+export const normalValueTableSchema = v.strictObject({
   id: idSchema,
   name: textSchema,
   shortName: textSchema,
@@ -46,7 +46,7 @@ const normalValueTableSchema = v.strictObject({
   values: v.array(normalValueSchema),
 });
 
-const profileComparisonSchema = v.strictObject({
+export const profileComparisonSchema = v.strictObject({
   /** The profile group. */
   id: profileSchema.entries.group,
   note: textSchema,
@@ -63,14 +63,7 @@ const profileComparisonSchema = v.strictObject({
 });
 
 /** Search finds `word`, as the content spells it, when the user types `variant`. */
-const spellingVariantSchema = v.strictObject({ word: textSchema, variant: textSchema });
-
-export const referenceCollectionSchemas = {
-  glossary: v.array(glossaryTermSchema),
-  normalValues: v.array(normalValueTableSchema),
-  profileComparisons: v.array(profileComparisonSchema),
-  spellingVariants: v.array(spellingVariantSchema),
-};
+export const spellingVariantSchema = v.strictObject({ word: textSchema, variant: textSchema });
 
 export type GlossaryTerm = v.InferOutput<typeof glossaryTermSchema>;
 export type NormalRange = v.InferOutput<typeof normalRangeSchema>;

@@ -59,13 +59,11 @@ const practiceCaseSchema = v.strictObject({
   teachingPoints: v.pipe(textListSchema, v.nonEmpty()),
 });
 
-export const practiceCollectionSchemas = {
-  practiceCases: v.strictObject({
-    /** Defaults for the findings of every case. The first entry that matches applies. */
-    sharedFindings: v.array(sharedFindingSchema),
-    cases: v.array(practiceCaseSchema),
-  }),
-};
+export const practiceCasesSchema = v.strictObject({
+  /** Defaults for the findings of every case. The first entry that matches applies. */
+  sharedFindings: v.array(sharedFindingSchema),
+  cases: v.array(practiceCaseSchema),
+});
 
 export type PracticeCase = v.InferOutput<typeof practiceCaseSchema>;
 export type CaseFinding = v.InferOutput<typeof caseFindingSchema>;

@@ -1,7 +1,0 @@
-import * as v from 'valibot';
-import { calculatorSchema, tamponadeCriterionSchema } from './calculatorSchema';
-
-export const calculatorCollectionSchemas = {
-  calculators: v.array(calculatorSchema),
-  tamponadeCriteria: v.array(tamponadeCriterionSchema),
-};
