@@ -3,8 +3,6 @@ import { answerQuestion, createAttempt, goToNextQuestion } from '../src/services
 import { listQuestions } from '../src/services/practice/listQuestions';
 import { content } from './shippedContent';
 
-export const TIMESTAMP = '2027-01-10T10:00:00.000Z';
-
 export function getCase(caseId: string, source = content) {
   return getById(source.practiceCases.cases, caseId);
 }
@@ -14,7 +12,7 @@ export function getQuestion(caseId: string, questionId: string) {
 }
 
 export function startAttempt(caseId: string) {
-  return createAttempt(content, getCase(caseId), TIMESTAMP);
+  return createAttempt(content, getCase(caseId));
 }
 
 /** Plays a case to its end with the expected answers, except for `chosenOptionIds`. */
@@ -22,7 +20,7 @@ export function playCase(caseId: string, chosenOptionIds: Record<string, string>
   let attempt = startAttempt(caseId);
   for (const { id, expectedOptionId } of attempt.questions) {
     attempt = answerQuestion(attempt, chosenOptionIds[id] ?? expectedOptionId);
-    attempt = goToNextQuestion(attempt, TIMESTAMP);
+    attempt = goToNextQuestion(attempt);
   }
   return attempt;
 }

@@ -19,11 +19,10 @@ interface PracticeAttempt {
 /** Holds an attempt in component state, and stores its score with the last answer. */
 export function usePracticeAttempt(caseId: string, onWriteFailure: () => void): PracticeAttempt {
   const content = useContent();
-  const { getCurrentTime, haptics } = useServices();
+  const { haptics } = useServices();
   const practiceStore = usePracticeStore();
-  const getTimestamp = (): string => getCurrentTime().toISOString();
   const [attempt, setAttempt] = useState(() =>
-    createAttempt(content, getById(content.practiceCases.cases, caseId), getTimestamp()),
+    createAttempt(content, getById(content.practiceCases.cases, caseId)),
   );
 
   return {
@@ -35,6 +34,6 @@ export function usePracticeAttempt(caseId: string, onWriteFailure: () => void): 
       if (!isFullyAnswered(answeredAttempt)) return;
       if (!practiceStore.saveScore(caseId, calculateScore(answeredAttempt))) onWriteFailure();
     },
-    goToNext: () => setAttempt(goToNextQuestion(attempt, getTimestamp())),
+    goToNext: () => setAttempt(goToNextQuestion(attempt)),
   };
 }

@@ -1,5 +1,7 @@
 import { evaluateRun } from '../../src/services/algorithm/evaluateRun';
+import { listSteps } from '../../src/services/algorithm/listSteps';
 import { getById } from '../../src/services/content/getById';
+import { listRevealedAnswers } from '../../src/services/practice/attempt';
 import { listQuestions } from '../../src/services/practice/listQuestions';
 import { playCase } from '../practiceAttempts';
 import { content } from '../shippedContent';
@@ -8,14 +10,17 @@ import { findDangerousAdvice } from './hazards';
 const { cases, sharedFindings } = content.practiceCases;
 
 describe.each(cases)('practice case $id', (practiceCase) => {
-  const { algorithm, questions, run } = playCase(practiceCase.id);
-  const answers = Object.fromEntries(run.path.map(({ nodeId, optionId }) => [nodeId, optionId]));
+  const attempt = playCase(practiceCase.id);
+  const { algorithm, questions } = attempt;
+  const path = listRevealedAnswers(attempt);
+  const answers = Object.fromEntries(path.map(({ nodeId, optionId }) => [nodeId, optionId]));
 
-  test('its expected answers complete the run and rank its diagnosis first', () => {
-    expect(run.status).toBe('completed');
-    expect(evaluateRun(content, algorithm, run.path).likely[0]?.profileId).toBe(
-      practiceCase.profileId,
-    );
+  test('its expected answers cover every step', () => {
+    expect(listSteps(algorithm, path).filter(({ option }) => !option)).toEqual([]);
+  });
+
+  test('its expected answers rank its diagnosis first', () => {
+    expect(evaluateRun(content, algorithm, path).likely[0]?.profileId).toBe(practiceCase.profileId);
   });
 
   test('its findings do not make its expected first action dangerous', () => {

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { Chip, Section, XStack } from '../../../components';
 import { listSteps } from '../../services/algorithm/listSteps';
-import type { Attempt } from '../../services/practice/attempt';
+import { listRevealedAnswers, type Attempt } from '../../services/practice/attempt';
 
 /** The expected answers of the steps that the learner has answered. */
 export function FindingsSoFar({ attempt }: { attempt: Attempt }): ReactElement | null {
-  const { algorithm, run } = attempt;
-  if (run.path.length === 0) return null;
+  const answers = listRevealedAnswers(attempt);
+  if (answers.length === 0) return null;
   return (
     <Section title="What the scan showed">
       <XStack flexWrap="wrap" gap={6}>
-        {listSteps(algorithm, run.path).map(
+        {listSteps(attempt.algorithm, answers).map(
           ({ node, option }) => option && <Chip key={node.id} label={option.summary} />,
         )}
       </XStack>

@@ -1,11 +1,17 @@
-import { playCase, startAttempt, TIMESTAMP } from '../../../test/practiceAttempts';
-import { answerQuestion, calculateScore, getCurrentQuestion, goToNextQuestion } from './attempt';
+import { playCase, startAttempt } from '../../../test/practiceAttempts';
+import {
+  answerQuestion,
+  calculateScore,
+  getCurrentQuestion,
+  goToNextQuestion,
+  listRevealedAnswers,
+} from './attempt';
 
 const CASE_ID = 'clinic';
 
 test('an unanswered question blocks the next one', () => {
   const attempt = startAttempt(CASE_ID);
-  expect(goToNextQuestion(attempt, TIMESTAMP)).toBe(attempt);
+  expect(goToNextQuestion(attempt)).toBe(attempt);
 });
 
 test('the first answer to a question is final', () => {
@@ -13,13 +19,14 @@ test('the first answer to a question is final', () => {
   expect(attempt.chosenOptionIds).toEqual({ ivc: 'collapsing' });
 });
 
-test('the run holds no answer of a step that the learner has not reached', () => {
+test('no answer is revealed for a step that the learner has not reached', () => {
   const attempt = answerQuestion(startAttempt(CASE_ID), 'plethoric');
-  expect(attempt.run.path).toEqual([{ nodeId: 'ivc', optionId: 'plethoric' }]);
+  expect(listRevealedAnswers(attempt)).toEqual([{ nodeId: 'ivc', optionId: 'plethoric' }]);
 });
 
-test('after an incorrect answer, the run continues on the expected one', () => {
-  expect(playCase(CASE_ID, { lvot_vti: 'preserved' }).run).toEqual(playCase(CASE_ID).run);
+test('after an incorrect answer, the expected one is revealed', () => {
+  const attempt = answerQuestion(startAttempt(CASE_ID), 'collapsing');
+  expect(listRevealedAnswers(attempt)).toEqual([{ nodeId: 'ivc', optionId: 'plethoric' }]);
 });
 
 test('no question is current after the first action', () => {

@@ -1,5 +1,4 @@
-import type { Run } from '../algorithm/run';
-import { answerStep, createRun, goToNextStep } from '../algorithm/runTransitions';
+import type { StepAnswer } from '../algorithm/run';
 import type { Content } from '../content/contentSchema';
 import { getById } from '../content/getById';
 import type { Algorithm } from '../content/schemas/algorithmSchema';
@@ -16,27 +15,15 @@ export interface Attempt {
   questionIndex: number;
   /** What the learner chose, by question id. */
   chosenOptionIds: Readonly<Record<string, string>>;
-  /** Holds the expected answer of each answered step, whatever the learner chose. */
-  run: Run;
 }
 
-export function createAttempt(
-  content: Content,
-  practiceCase: PracticeCase,
-  currentTime: string,
-): Attempt {
-  const algorithm = getById(content.algorithms, practiceCase.algorithmId);
+export function createAttempt(content: Content, practiceCase: PracticeCase): Attempt {
   return {
     practiceCase,
-    algorithm,
+    algorithm: getById(content.algorithms, practiceCase.algorithmId),
     questions: listQuestions(content, practiceCase),
     questionIndex: 0,
     chosenOptionIds: {},
-    run: createRun(algorithm, {
-      id: practiceCase.id,
-      contentVersion: content.manifest.version,
-      startedAt: currentTime,
-    }),
   };
 }
 
@@ -46,26 +33,25 @@ export function getCurrentQuestion({ questions, questionIndex }: Attempt): Quest
 
 /** Answers the current question. The first answer is final. */
 export function answerQuestion(attempt: Attempt, optionId: string): Attempt {
-  const { algorithm, chosenOptionIds, run } = attempt;
+  const { chosenOptionIds } = attempt;
   const question = getCurrentQuestion(attempt);
   if (!question || question.id in chosenOptionIds) return attempt;
-  return {
-    ...attempt,
-    chosenOptionIds: { ...chosenOptionIds, [question.id]: optionId },
-    run: question.node ? answerStep(algorithm, run, question.id, question.expectedOptionId) : run,
-  };
+  return { ...attempt, chosenOptionIds: { ...chosenOptionIds, [question.id]: optionId } };
 }
 
 /** Moves past the current question. An unanswered question blocks it. */
-export function goToNextQuestion(attempt: Attempt, currentTime: string): Attempt {
-  const { algorithm, chosenOptionIds, questionIndex, run } = attempt;
+export function goToNextQuestion(attempt: Attempt): Attempt {
+  const { chosenOptionIds, questionIndex } = attempt;
   const question = getCurrentQuestion(attempt);
   if (!question || !(question.id in chosenOptionIds)) return attempt;
-  return {
-    ...attempt,
-    questionIndex: questionIndex + 1,
-    run: question.node ? goToNextStep(algorithm, run, currentTime) : run,
-  };
+  return { ...attempt, questionIndex: questionIndex + 1 };
+}
+
+/** Returns the expected answer of each answered step, whatever the learner chose. */
+export function listRevealedAnswers({ questions, chosenOptionIds }: Attempt): StepAnswer[] {
+  return questions
+    .filter(({ id, node }) => node && id in chosenOptionIds)
+    .map(({ id, expectedOptionId }) => ({ nodeId: id, optionId: expectedOptionId }));
 }
 
 export function countAnswers({ chosenOptionIds }: Attempt): number {

@@ -5,7 +5,7 @@ import { RunResultView } from '../../../components/result/RunResultView';
 import { useContent, usePracticeStore } from '../../../hooks/appState';
 import { useAnswerLock } from '../../../hooks/useAnswerLock';
 import { evaluateRun } from '../../../services/algorithm/evaluateRun';
-import type { Attempt } from '../../../services/practice/attempt';
+import { listRevealedAnswers, type Attempt } from '../../../services/practice/attempt';
 import { findNextCase } from '../../../services/practice/findNextCase';
 import { DebriefProfile } from './DebriefProfile';
 import { DebriefReview } from './DebriefReview';
@@ -25,13 +25,13 @@ interface DebriefProps {
 }
 
 export function Debrief({ attempt, onOpenCase }: DebriefProps): ReactElement {
-  const { algorithm, practiceCase, run } = attempt;
+  const { algorithm, practiceCase } = attempt;
   const content = useContent();
   const scores = useSelector(usePracticeStore().scores$);
   const [sectionName, setSectionName] = useState<SectionName>('review');
   // The footer appears where "See the debrief" was.
   const isLocked = useAnswerLock(practiceCase.id);
-  const result = evaluateRun(content, algorithm, run.path);
+  const result = evaluateRun(content, algorithm, listRevealedAnswers(attempt));
   const nextCase = findNextCase(content.practiceCases.cases, practiceCase.id, scores);
   return (
     <Screen

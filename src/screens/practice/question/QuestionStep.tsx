@@ -6,7 +6,7 @@ import { StepLayout } from '../../../components/step/StepLayout';
 import { StepQuestion } from '../../../components/step/StepQuestion';
 import { useAnswerLock } from '../../../hooks/useAnswerLock';
 import { listSteps } from '../../../services/algorithm/listSteps';
-import { isCorrect, type Attempt } from '../../../services/practice/attempt';
+import { isCorrect, listRevealedAnswers, type Attempt } from '../../../services/practice/attempt';
 import type { Question } from '../../../services/practice/listQuestions';
 import { FindingsSoFar } from '../FindingsSoFar';
 import { VitalSigns } from '../VitalSigns';
@@ -35,7 +35,7 @@ export function QuestionStep({
   onSelect,
   onNext,
 }: QuestionStepProps): ReactElement {
-  const { algorithm, practiceCase, run } = attempt;
+  const { algorithm, practiceCase } = attempt;
   const { node } = question;
   const chosenOptionId = attempt.chosenOptionIds[question.id];
   const isAnswered = chosenOptionId !== undefined;
@@ -81,7 +81,7 @@ export function QuestionStep({
         {node && (
           <BlockProgress
             blocks={algorithm.blocks}
-            steps={listSteps(algorithm, run.path)}
+            steps={listSteps(algorithm, listRevealedAnswers(attempt))}
             currentBlockId={node.blockId}
           />
         )}
