@@ -4,6 +4,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { BulletList, Callout, Card, IconTile, Section, Text, YStack } from '../../../components';
+import { listCriticalAlerts } from '../../services/algorithm/listAlerts';
 import type { StepCalculation } from '../../services/algorithm/run';
 import type { ResultProfile, RunResult } from '../../services/algorithm/runResult';
 import { AnswerRows } from './AnswerRows';
@@ -48,7 +49,7 @@ export function RunResultView({
   const areAnswersDue = useDeferredValue(true, false);
   return (
     <>
-      <CriticalAlerts alerts={alerts.filter(({ severity }) => severity === 'critical')} />
+      <CriticalAlerts alerts={listCriticalAlerts(result)} />
       {summary && likely.length > 0 && (
         <Callout tone="neutral" icon={Layers} title={summary.title} message={summary.text} />
       )}

@@ -5,6 +5,7 @@ import { RunComparison } from '../../components/history/RepeatComparison';
 import { RunResultView } from '../../components/result/RunResultView';
 import { useContent, useRunStore } from '../../hooks/appState';
 import { evaluateRun } from '../../services/algorithm/evaluateRun';
+import { listCriticalAlerts } from '../../services/algorithm/listAlerts';
 import type { Run } from '../../services/algorithm/run';
 import type { RunResult } from '../../services/algorithm/runResult';
 import type { Calculation } from '../../services/calculators/calculation';
@@ -12,10 +13,10 @@ import { getById } from '../../services/content/getById';
 import type { ScreenProps } from '../navigation/rootStack';
 import { SaveRunSheet } from './SaveRunSheet';
 
-function describeResult({ alerts, summary, likely }: RunResult): string {
-  const criticalAlerts = alerts.filter(({ severity }) => severity === 'critical');
+function describeResult(result: RunResult): string {
+  const { summary, likely } = result;
   return [
-    ...criticalAlerts.map(({ title }) => `Time-critical: ${title}`),
+    ...listCriticalAlerts(result).map(({ title }) => `Time-critical: ${title}`),
     ...(summary ? [summary.title] : []),
     ...likely.map(({ name }) => `Likely: ${name}`),
   ].join('. ');

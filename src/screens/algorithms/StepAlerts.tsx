@@ -14,6 +14,7 @@ import {
 import { AlertSheet } from '../../components/result/AlertSheet';
 import { useContent, useServices } from '../../hooks/appState';
 import { evaluateRun } from '../../services/algorithm/evaluateRun';
+import { listCriticalAlerts } from '../../services/algorithm/listAlerts';
 import type { StepAnswer } from '../../services/algorithm/run';
 import type { Algorithm } from '../../services/content/schemas/algorithmSchema';
 
@@ -29,9 +30,7 @@ export function StepAlerts({ algorithm, path, isLocked }: StepAlertsProps): Reac
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { haptics } = useServices();
-  const alerts = evaluateRun(useContent(), algorithm, path).alerts.filter(
-    ({ severity }) => severity === 'critical',
-  );
+  const alerts = listCriticalAlerts(evaluateRun(useContent(), algorithm, path));
   const alertIds = alerts.map(({ id }) => id);
   const [acknowledgedIds, setAcknowledgedIds] = useState(alertIds);
 

@@ -2,7 +2,7 @@ import type { Content } from '../content/contentSchema';
 import type { AlgorithmId } from '../content/schemas/algorithmSchema';
 import { matchesCondition } from './matchesCondition';
 import { resolveAdvice } from './resolveAdvice';
-import type { ResultAlert } from './runResult';
+import type { ResultAlert, RunResult } from './runResult';
 
 /** Returns the alerts that `findingTags` raise: critical ones first, then in content order. */
 export function listAlerts(
@@ -29,4 +29,8 @@ export function listAlerts(
     }
   }
   return [...critical, ...cautions];
+}
+
+export function listCriticalAlerts({ alerts }: RunResult): ResultAlert[] {
+  return alerts.filter(({ severity }) => severity === 'critical');
 }

@@ -23,6 +23,9 @@ export const CONVEX_FIELD: FanField = {
   halfAngleDegrees: 31,
 };
 
+/** Just beyond the convex field, for shapes that must reach the bottom of the image. */
+export const CONVEX_BOTTOM_RADIUS = CONVEX_FIELD.farRadius + 6;
+
 export const LINEAR_FIELD: Rect = { x: 100, y: 12, width: 200, height: 280 };
 
 /** Returns the point at `radius` on the beam `degrees` to the right of the center line. */

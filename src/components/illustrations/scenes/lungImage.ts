@@ -1,4 +1,10 @@
-import { CONVEX_FIELD, createArc, createWedge, getBeamPoint } from '../drawing/fields';
+import {
+  CONVEX_BOTTOM_RADIUS,
+  CONVEX_FIELD,
+  createArc,
+  createWedge,
+  getBeamPoint,
+} from '../drawing/fields';
 import { createList, interpolate } from '../drawing/geometry';
 import { createDepthGradient, createSoftFill, createSoftStroke, getGray } from '../drawing/paints';
 import type { Contour, Layer, Point } from '../drawing/scene';
@@ -14,7 +20,6 @@ import { createBackground, createBodyWall } from './tissue';
 const SKIN_TO_PLEURA = PLEURA_RADIUS - CONVEX_FIELD.nearRadius;
 /** On an irregular pleura, each B-line above this half-width arises from a small consolidation. */
 const WIDE_B_LINE = 0.08;
-const BOTTOM_RADIUS = CONVEX_FIELD.farRadius + 6;
 
 /** A-lines are reverberations, so they repeat the distance from the skin to the pleura. */
 export const A_LINE_RADII = [1, 2, 3].map((order) => PLEURA_RADIUS + order * SKIN_TO_PLEURA);
@@ -83,8 +88,8 @@ function createBLines(image: LungImage): Layer[] {
         return [
           getBeamPoint(CONVEX_FIELD, degrees - spread * 0.6, PLEURA_RADIUS),
           getBeamPoint(CONVEX_FIELD, degrees + spread * 0.6, PLEURA_RADIUS),
-          getBeamPoint(CONVEX_FIELD, degrees + spread, BOTTOM_RADIUS),
-          getBeamPoint(CONVEX_FIELD, degrees - spread, BOTTOM_RADIUS),
+          getBeamPoint(CONVEX_FIELD, degrees + spread, CONVEX_BOTTOM_RADIUS),
+          getBeamPoint(CONVEX_FIELD, degrees - spread, CONVEX_BOTTOM_RADIUS),
         ];
       });
   return [
@@ -124,7 +129,11 @@ function createRibs({ windowDegrees }: LungImage): Layer[] {
   );
   const shadows = surfaces.map((surface, index) => {
     const side = index * 2 - 1;
-    return [...surface, getRibPoint(side, 1, BOTTOM_RADIUS), getRibPoint(side, 0, BOTTOM_RADIUS)];
+    return [
+      ...surface,
+      getRibPoint(side, 1, CONVEX_BOTTOM_RADIUS),
+      getRibPoint(side, 0, CONVEX_BOTTOM_RADIUS),
+    ];
   });
   return [
     {
@@ -161,7 +170,11 @@ export function createLungLayers(image: LungImage): Layer[] {
       curve: 'polygon',
       paints: [{ fill: haze }],
       contours: [
-        createWedge(CONVEX_FIELD, [-windowDegrees, windowDegrees], [PLEURA_RADIUS, BOTTOM_RADIUS]),
+        createWedge(
+          CONVEX_FIELD,
+          [-windowDegrees, windowDegrees],
+          [PLEURA_RADIUS, CONVEX_BOTTOM_RADIUS],
+        ),
       ],
     },
     ...createALines(image),

@@ -1,4 +1,4 @@
-import { CONVEX_FIELD, createArc, createWedge } from '../drawing/fields';
+import { CONVEX_BOTTOM_RADIUS, CONVEX_FIELD, createArc, createWedge } from '../drawing/fields';
 import {
   createDash,
   createList,
@@ -21,7 +21,6 @@ import { getInspiration } from '../drawing/timing';
 import { BODY_WALL_RADIUS, followBreath } from './abdomen';
 
 const LEFT_EDGE_DEGREES = -33;
-const BOTTOM_RADIUS = CONVEX_FIELD.farRadius + 6;
 
 const COMPRESSED_LUNG = {
   expiration: '50,104 92,108 124,126 152,140 180,134 180,134 160,160 124,180 84,208 20,204',
@@ -81,7 +80,7 @@ export function createLungCurtain(expirationDegrees: number, inspirationDegrees:
         createWedge(
           CONVEX_FIELD,
           [LEFT_EDGE_DEGREES, getEdgeDegrees(phase)],
-          [pleuraRadius + 4, BOTTOM_RADIUS],
+          [pleuraRadius + 4, CONVEX_BOTTOM_RADIUS],
           6,
         ),
       ],
