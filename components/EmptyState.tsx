@@ -10,7 +10,7 @@ interface EmptyStateProps {
   title: string;
   message: string;
   tone?: Tone;
-  /** The action that leads on. */
+  /** The next action, such as a button. */
   children?: ReactNode;
 }
 

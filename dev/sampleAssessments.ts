@@ -1,6 +1,6 @@
 import type { AlgorithmId } from '../src/services/content/schemas/algorithmSchema';
 
-/** One text per field in content order, or the ticked ids of a score. */
+/** One text per field in content order, or the checked ids of a score. */
 export interface SampleCalculation {
   calculatorId: string;
   entries: string[];

@@ -42,7 +42,7 @@ interface FieldPosition {
 }
 
 interface OverlayDefinition {
-  locate: (x: number, y: number) => FieldPosition;
+  locatePoint: (x: number, y: number) => FieldPosition;
   beamCount: number;
   sampleCount: number;
   /** The standard deviation of the speckle, as a fraction of the mean transmission. */
@@ -101,7 +101,7 @@ function createNoise(seed: number, columnCount: number, rowCount: number): Noise
 }
 
 function renderOverlay(definition: OverlayDefinition): Buffer {
-  const { locate, beamCount, sampleCount, contrast, mottling } = definition;
+  const { locatePoint, beamCount, sampleCount, contrast, mottling } = definition;
   const components = createList(COMPONENT_COUNT, (index) =>
     createNoise(index + 1, beamCount, sampleCount),
   );
@@ -124,7 +124,7 @@ function renderOverlay(definition: OverlayDefinition): Buffer {
 
   for (let row = 0; row < png.height; row++) {
     for (let column = 0; column < png.width; column++) {
-      const position = locate((column + 0.5) / PIXELS_PER_UNIT, (row + 0.5) / PIXELS_PER_UNIT);
+      const position = locatePoint((column + 0.5) / PIXELS_PER_UNIT, (row + 0.5) / PIXELS_PER_UNIT);
       const step = Math.round((255 * getTransmission(position)) / ALPHA_STEP);
       const alpha = Math.max(0, 255 - step * ALPHA_STEP);
       png.data.set([...color, alpha], (row * png.width + column) * 4);
@@ -135,28 +135,28 @@ function renderOverlay(definition: OverlayDefinition): Buffer {
 
 const OVERLAYS: Record<OverlayName, OverlayDefinition> = {
   sector: {
-    locate: (x, y) => locateInFan(SECTOR_FIELD, x, y),
+    locatePoint: (x, y) => locateInFan(SECTOR_FIELD, x, y),
     beamCount: 96,
     sampleCount: 230,
     contrast: 0.24,
     mottling: 0.09,
   },
   convex: {
-    locate: (x, y) => locateInFan(CONVEX_FIELD, x, y),
+    locatePoint: (x, y) => locateInFan(CONVEX_FIELD, x, y),
     beamCount: 130,
     sampleCount: 260,
     contrast: 0.2,
     mottling: 0.05,
   },
   linear: {
-    locate: (x, y) => locateInRect(LINEAR_FIELD, x, y),
+    locatePoint: (x, y) => locateInRect(LINEAR_FIELD, x, y),
     beamCount: 64,
     sampleCount: 240,
     contrast: 0.26,
     mottling: 0.12,
   },
   trace: {
-    locate: (x, y) => locateInRect(SCENE_BOUNDS, x, y),
+    locatePoint: (x, y) => locateInRect(SCENE_BOUNDS, x, y),
     beamCount: 270,
     sampleCount: 140,
     contrast: 0.3,

@@ -11,7 +11,7 @@ interface TabScreenProps {
   children: ReactNode;
 }
 
-/** The root screen of a tab: a large title and the way to Settings. */
+/** The root screen of a tab: a large title and the Settings button. */
 export function TabScreen({ title, layout, header, children }: TabScreenProps): ReactElement {
   const navigation = useNavigation();
   return (

@@ -28,7 +28,7 @@ export interface RunStore {
   goToPreviousStep(): void;
   /** Puts a completed run back in progress, at its last step. */
   reopenRun(): void;
-  /** Forgets the run and any rejected draft: after Save, or after Delete all history. */
+  /** Discards the run and any rejected draft: after Save, or after Delete all history. */
   discardRun(): void;
 }
 

@@ -13,7 +13,7 @@ import { useContent, usePracticeStore, useServices } from './appState';
 interface PracticeAttempt {
   attempt: Attempt;
   selectAnswer: (optionId: string) => void;
-  goToNext: () => void;
+  showNextQuestion: () => void;
 }
 
 /** Holds an attempt in component state, and stores its score with the last answer. */
@@ -34,6 +34,6 @@ export function usePracticeAttempt(caseId: string, onWriteFailure: () => void): 
       if (!isFullyAnswered(answeredAttempt)) return;
       if (!practiceStore.saveScore(caseId, calculateScore(answeredAttempt))) onWriteFailure();
     },
-    goToNext: () => setAttempt(goToNextQuestion(attempt)),
+    showNextQuestion: () => setAttempt(goToNextQuestion(attempt)),
   };
 }

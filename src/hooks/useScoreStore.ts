@@ -4,25 +4,25 @@ import { toggleScoreItem } from '../services/calculators/evaluateScore';
 import { useContent, useServices } from './appState';
 
 export interface ScoreStore {
-  /** The ticked criteria and overrides. */
-  tickedIds$: ObservableReadable<string[]>;
+  /** The checked criteria and overrides. */
+  checkedIds$: ObservableReadable<string[]>;
   toggleItem(itemId: string): void;
   clearItems(): void;
 }
 
-/** The store is stable and its owner does not subscribe to it, so a tick renders only its readers. */
+/** The store is stable and its owner does not subscribe to it, so a toggle renders only its readers. */
 export function useScoreStore(initialIds: readonly string[]): ScoreStore {
   const { tamponadeCriteria } = useContent();
   const { haptics } = useServices();
   const [store] = useState((): ScoreStore => {
-    const tickedIds$ = observable([...initialIds]);
+    const checkedIds$ = observable([...initialIds]);
     return {
-      tickedIds$,
+      checkedIds$,
       toggleItem(itemId) {
         haptics.playSelection();
-        tickedIds$.set(toggleScoreItem(tamponadeCriteria, tickedIds$.peek(), itemId));
+        checkedIds$.set(toggleScoreItem(tamponadeCriteria, checkedIds$.peek(), itemId));
       },
-      clearItems: () => tickedIds$.set([]),
+      clearItems: () => checkedIds$.set([]),
     };
   });
   return store;

@@ -203,7 +203,7 @@ describe('tamponade score', () => {
     expect(getResult()).toHaveTextContent(/^5Drainage may be deferred; reassess/);
   });
 
-  test('nothing ticked shows 0 with both bands as a legend, and cannot be saved', () => {
+  test('nothing checked shows 0 with both bands as a legend, and cannot be saved', () => {
     expect(getResult()).toHaveTextContent(/^0If at least 6: urgent.*If below 6: drainage may be/);
     expect(getSaveButton()).toBeDisabled();
   });
@@ -215,13 +215,13 @@ describe('tamponade score', () => {
     expect(await saveResult(services)).toEqual(expect.not.stringMatching(/defer|^$/i));
   });
 
-  test('a tick renders only the rows that change', async () => {
+  test('a toggle renders only the rows that change', async () => {
     await toggleItems(['Small effusion']);
     const listRowProps = () => screen.UNSAFE_getAllByType(CheckboxRow).map((row) => row.props);
-    const propsBeforeTick = listRowProps();
+    const propsBeforeToggle = listRowProps();
     await toggleItems(['Moderate effusion']);
     // A row that rendered has a new props object.
-    const renderedRows = listRowProps().filter((props) => !propsBeforeTick.includes(props));
+    const renderedRows = listRowProps().filter((props) => !propsBeforeToggle.includes(props));
     expect(renderedRows.map(({ label }) => label)).toEqual(['Moderate effusion', 'Small effusion']);
   });
 });

@@ -11,7 +11,7 @@ async function acceptDisclaimer() {
 }
 
 describe('disclaimer', () => {
-  test('acceptance check 1: it cannot be passed until the box is ticked', async () => {
+  test('acceptance check 1: it cannot be passed until the box is checked', async () => {
     await renderApp(createFreshServices());
     await pressButton('Continue');
     expect(screen.queryByRole('heading', { name: 'Algorithms' })).toBeNull();

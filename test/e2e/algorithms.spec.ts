@@ -5,7 +5,7 @@ import { answerSteps, dismissAlert, jumpToBlock, startRun } from './support/runA
 test.describe('fresh install', () => {
   test.use({ isDisclaimerAccepted: false });
 
-  test('acceptance check 1: the disclaimer cannot be passed until the box is ticked', async ({
+  test('acceptance check 1: the disclaimer cannot be passed until the box is checked', async ({
     page,
   }) => {
     await openApp(page);

@@ -32,7 +32,7 @@ interface AnnotationSheetProps {
   onClose: () => void;
 }
 
-/** The label and note form of Save and Edit. Mount it to open it, so that it starts afresh. */
+/** The label and note form of Save and Edit. Mount it to open it, so that it starts from `initialAnnotation`. */
 export function AnnotationSheet({
   title,
   initialAnnotation,

@@ -47,10 +47,10 @@ export const IllustrationThumbnail = memo(function IllustrationThumbnail(
 ): ReactElement {
   const { illustrationId, width, height } = props;
   // The scene renders after the text around it, so that it does not delay the response to a tap.
-  const isSceneDue = useDeferredValue(illustrationId, '') === illustrationId;
+  const shouldRenderScene = useDeferredValue(illustrationId, '') === illustrationId;
   return (
     <View style={[styles.frame, { width, height }]}>
-      {isSceneDue && <ThumbnailScene {...props} />}
+      {shouldRenderScene && <ThumbnailScene {...props} />}
     </View>
   );
 });

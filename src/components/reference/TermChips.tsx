@@ -7,7 +7,7 @@ import { TermSheet } from './TermSheet';
 
 /**
  * The glossary terms that occur in `texts`. A definition opens in a sheet that is a child of the
- * chips, so it works inside a modal, and that has no way out of the current screen.
+ * chips, so it works inside a modal, and that has no link to another screen.
  */
 export function TermChips({ texts }: { texts: readonly string[] }): ReactElement | null {
   const content = useContent();

@@ -46,7 +46,7 @@ export function RunResultView({
   const cardProps = { result, hasLinks, onOpenStep };
   const cautions = alerts.filter(({ severity }) => severity === 'caution');
   // The answers are below the fold, so they render after the alerts and the ranking.
-  const areAnswersDue = useDeferredValue(true, false);
+  const shouldRenderAnswers = useDeferredValue(true, false);
   return (
     <>
       <CriticalAlerts alerts={listCriticalAlerts(result)} />
@@ -114,7 +114,7 @@ export function RunResultView({
           ))}
         </Section>
       )}
-      {areAnswersDue && (
+      {shouldRenderAnswers && (
         <Section title="Your findings">
           <AnswerRows
             steps={result.steps}

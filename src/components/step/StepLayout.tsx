@@ -11,7 +11,7 @@ interface StepLayoutProps {
   /** The progress, the question and anything that the user needs to answer it. */
   children: ReactNode;
   /** Follows the answers when the whole step scrolls, so that it does not push them out of view. */
-  aid?: ReactNode;
+  illustration?: ReactNode;
   answers: ReactNode;
   actions?: ReactNode;
 }
@@ -21,7 +21,7 @@ export function StepLayout({
   stepKey,
   header,
   children,
-  aid,
+  illustration,
   answers,
   actions,
 }: StepLayoutProps): ReactElement {
@@ -51,7 +51,7 @@ export function StepLayout({
       {children}
       {!areAnswersPinned && answers}
       {!areAnswersPinned && isStacked && actions}
-      {aid}
+      {illustration}
     </Screen>
   );
 }

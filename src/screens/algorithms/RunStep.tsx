@@ -64,7 +64,7 @@ export function RunStep({ run, algorithm }: RunStepProps): ReactElement {
     <StepLayout
       stepKey={node.id}
       header={<StepAlerts algorithm={algorithm} path={run.path} isLocked={isLocked} />}
-      aid={<StepScan node={deferredNode} option={deferredOption} />}
+      illustration={<StepScan node={deferredNode} option={deferredOption} />}
       answers={
         <FadeIn key={node.id}>
           <YStack gap={6}>

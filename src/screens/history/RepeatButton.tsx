@@ -7,7 +7,7 @@ import { useContent } from '../../hooks/appState';
 import { createPredecessor } from '../../services/history/createRecord';
 import type { HistoryRecord } from '../../services/history/historyRecord';
 
-/** Starts the same assessment afresh, to be compared with `record`. */
+/** Starts an empty assessment of the same type, to be compared with `record`. */
 export function RepeatButton({ record }: { record: HistoryRecord }): ReactElement {
   const navigation = useNavigation();
   const { algorithms, calculators } = useContent();

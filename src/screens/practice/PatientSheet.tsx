@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Card, Sheet, Text } from '../../../components';
 import type { Attempt } from '../../services/practice/attempt';
-import { FindingsSoFar } from './FindingsSoFar';
+import { RevealedFindings } from './RevealedFindings';
 import { VitalSigns } from './VitalSigns';
 
 interface PatientSheetProps {
@@ -17,7 +17,7 @@ export function PatientSheet({ attempt, onClose }: PatientSheetProps): ReactElem
         <Text>{presentation}</Text>
       </Card>
       <VitalSigns vitals={vitals} />
-      <FindingsSoFar attempt={attempt} />
+      <RevealedFindings attempt={attempt} />
     </Sheet>
   );
 }

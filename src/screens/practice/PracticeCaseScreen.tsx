@@ -16,7 +16,7 @@ export function PracticeCaseScreen({
   navigation,
 }: ScreenProps<'PracticeCase'>): ReactElement {
   const showToast = useShowToast();
-  const { attempt, selectAnswer, goToNext } = usePracticeAttempt(route.params.caseId, () =>
+  const { attempt, selectAnswer, showNextQuestion } = usePracticeAttempt(route.params.caseId, () =>
     showToast({ kind: 'error', message: 'Could not save your score for this case.' }),
   );
   const [isStarted, setIsStarted] = useState(false);
@@ -41,7 +41,7 @@ export function PracticeCaseScreen({
           attempt={attempt}
           question={question}
           onSelect={selectAnswer}
-          onNext={goToNext}
+          onNext={showNextQuestion}
         />
       ) : (
         <Debrief

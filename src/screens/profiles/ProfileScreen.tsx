@@ -31,10 +31,13 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
   const { profileId, findingTags, resultCalculator } = route.params;
   const content = useContent();
   const profile = getById(content.profiles, profileId);
-  const [isTitleHidden, setIsTitleHidden] = useState(false);
+  const [isHeadingOffScreen, setIsHeadingOffScreen] = useState(false);
   useLayoutEffect(() => {
-    navigation.setOptions({ title: profile.name, headerTitle: isTitleHidden ? profile.name : '' });
-  }, [isTitleHidden, navigation, profile.name]);
+    navigation.setOptions({
+      title: profile.name,
+      headerTitle: isHeadingOffScreen ? profile.name : '',
+    });
+  }, [isHeadingOffScreen, navigation, profile.name]);
 
   function openCalculator(calculatorId: string): void {
     const overrideIds =
@@ -53,7 +56,9 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
         tabIndex={0}
         contentContainerStyle={styles.content}
         scrollEventThrottle={32}
-        onScroll={(event) => setIsTitleHidden(event.nativeEvent.contentOffset.y > TITLE_OFFSET)}
+        onScroll={(event) =>
+          setIsHeadingOffScreen(event.nativeEvent.contentOffset.y > TITLE_OFFSET)
+        }
       >
         <YStack paddingHorizontal={4} gap={2}>
           <Text variant="secondary" weight="semibold" color="accent">

@@ -33,7 +33,7 @@ test('totals span −4 to 34', () => {
   expect(totals).toEqual([-4, 34]);
 });
 
-test('nothing ticked gives no verdict', () => {
+test('nothing checked gives no verdict', () => {
   expect(calculateScore([])).toBeUndefined();
 });
 
@@ -56,7 +56,7 @@ test('malignancy, orthopnea and dyspnea total 6, urgent', () => {
   });
 });
 
-test('unticking dyspnea leaves 5, deferred', () => {
+test('unchecking dyspnea leaves 5, deferred', () => {
   expect(calculateScore(['malignancy', 'orthopnea', 'dyspnea', 'dyspnea'])).toMatchObject({
     result: { value: 5 },
     interpretation: 'Drainage may be deferred; reassess',
@@ -84,7 +84,7 @@ test.each([
     ['rapid_course', 'large_effusion', 'shock'],
     ['rapid_course', 'large_effusion', 'shock'],
   ],
-])('ticking %j leaves %j', (itemIds, expectedIds) => {
+])('checking %j leaves %j', (itemIds, expectedIds) => {
   expect(toggleItems(itemIds)).toEqual(expectedIds);
 });
 

@@ -16,28 +16,28 @@ export interface ScoreResult {
   calculation: Calculation;
 }
 
-/** Ticks or unticks a criterion or an override. Ticking unticks the rest of its exclusive group. */
+/** Checks or unchecks a criterion or an override. Checking unchecks the rest of its exclusive group. */
 export function toggleScoreItem(
   criteria: readonly TamponadeCriterion[],
-  tickedIds: readonly string[],
+  checkedIds: readonly string[],
   itemId: string,
 ): string[] {
-  if (tickedIds.includes(itemId)) return tickedIds.filter((id) => id !== itemId);
+  if (checkedIds.includes(itemId)) return checkedIds.filter((id) => id !== itemId);
   const exclusiveGroup = criteria.find(({ id }) => id === itemId)?.exclusiveGroup;
   const excludedIds = criteria
     .filter((criterion) => exclusiveGroup && criterion.exclusiveGroup === exclusiveGroup)
     .map(({ id }) => id);
-  return [...tickedIds.filter((id) => !excludedIds.includes(id)), itemId];
+  return [...checkedIds.filter((id) => !excludedIds.includes(id)), itemId];
 }
 
-/** Sums the ticked criteria of one group, or of all groups without `groupId`. */
+/** Sums the checked criteria of one group, or of all groups without `groupId`. */
 export function sumPoints(
   criteria: readonly TamponadeCriterion[],
-  tickedIds: readonly string[],
+  checkedIds: readonly string[],
   groupId?: string,
 ): Quantity {
   const value = criteria
-    .filter(({ id, group }) => tickedIds.includes(id) && (!groupId || group === groupId))
+    .filter(({ id, group }) => checkedIds.includes(id) && (!groupId || group === groupId))
     .reduce((total, { points }) => total + points, 0);
   return { value, unit: '' };
 }
@@ -46,21 +46,21 @@ export function getPoints(criterion: TamponadeCriterion): Quantity {
   return { value: criterion.points, unit: '', isSigned: true };
 }
 
-/** Returns the verdict of the ticked override with the highest priority. */
+/** Returns the verdict of the checked override with the highest priority. */
 function findOverrideVerdict(
   calculator: ScoreCalculator,
-  tickedIds: readonly string[],
+  checkedIds: readonly string[],
 ): Verdict | undefined {
   return calculator.overrideVerdicts.find(({ overrides }) =>
-    overrides.some(({ id }) => tickedIds.includes(id)),
+    overrides.some(({ id }) => checkedIds.includes(id)),
   );
 }
 
-/** Returns `undefined` while nothing is ticked: an untouched checklist is not a low score. */
+/** Returns `undefined` while nothing is checked: an untouched checklist is not a low score. */
 export function evaluateScore(
   calculator: ScoreCalculator,
   criteria: readonly TamponadeCriterion[],
-  tickedIds: readonly string[],
+  checkedIds: readonly string[],
 ): ScoreResult | undefined {
   const inputs: Observation[] = [
     ...calculator.overrideVerdicts
@@ -71,12 +71,12 @@ export function evaluateScore(
       label: criterion.label,
       value: getPoints(criterion),
     })),
-  ].filter(({ id }) => tickedIds.includes(id));
+  ].filter(({ id }) => checkedIds.includes(id));
   if (inputs.length === 0) return undefined;
 
-  const total = sumPoints(criteria, tickedIds);
+  const total = sumPoints(criteria, checkedIds);
   const verdict =
-    findOverrideVerdict(calculator, tickedIds) ??
+    findOverrideVerdict(calculator, checkedIds) ??
     classifyResult(calculator.bands, { [SCORE_VALUE_ID]: total.value });
   const calculation: Calculation = {
     ...describeVerdict(calculator, verdict),
@@ -86,7 +86,7 @@ export function evaluateScore(
     secondaryResults: calculator.groups.map(({ id, label }) => ({
       id,
       label: `${label} points`,
-      value: sumPoints(criteria, tickedIds, id),
+      value: sumPoints(criteria, checkedIds, id),
     })),
   };
   return { verdict, calculation };

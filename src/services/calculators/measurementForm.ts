@@ -22,7 +22,7 @@ export function getEntryText(form: MeasurementForm, fieldId: string, beatIndex: 
   return form.textsByFieldId[fieldId]?.[beatIndex] ?? '';
 }
 
-/** Returns `form` with one text replaced. The unit question applies anew to the changed texts. */
+/** Returns `form` with one text replaced. The unit question applies again to the changed texts. */
 export function setEntryText(
   form: MeasurementForm,
   fieldId: string,

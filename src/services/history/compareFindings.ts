@@ -11,7 +11,7 @@ export interface FindingComparison {
   status: 'changed' | 'unchanged' | 'notReassessed' | 'newlyAssessed';
 }
 
-export interface ProfileComparison {
+export interface LikelyProfileComparison {
   earlierNames: string[];
   currentNames: string[];
   /** Earlier likely profiles that are no longer listed while a step assessed then is skipped. */
@@ -54,7 +54,10 @@ export function compareFindings(
 }
 
 /** Compares all likely profiles, so that one that only lost first rank does not read as resolved. */
-export function compareProfiles(predecessor: Predecessor, result: RunResult): ProfileComparison {
+export function compareProfiles(
+  predecessor: Predecessor,
+  result: RunResult,
+): LikelyProfileComparison {
   const currentIds = result.likely.map(({ profileId }) => profileId);
   // A follow-up that no longer applies is absent from `result.steps`, and was not skipped.
   const isIncomplete = result.steps.some(

@@ -61,7 +61,7 @@ export function createCalculationRecord(input: CalculationRecordInput): Calculat
   };
 }
 
-/** Copies what a repeat of `record` is compared with. Its note and own predecessor are left out. */
+/** Copies what a repeat of `record` is compared with. Its note and own predecessor are omitted. */
 export function createPredecessor(record: HistoryRecord): Predecessor {
   const { id, recordedAt, label } = record;
   if (record.kind === 'calculation') {

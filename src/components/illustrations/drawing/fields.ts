@@ -1,4 +1,4 @@
-import { createList, interpolate, RADIANS_PER_DEGREE } from './geometry';
+import { createList, interpolateNumber, RADIANS_PER_DEGREE } from './geometry';
 import type { Point, Rect } from './scene';
 
 /** The field of view of a probe whose beams diverge from `origin`. */
@@ -42,7 +42,11 @@ export function createArc(
   pointCount = 7,
 ): Point[] {
   return createList(pointCount, (index) =>
-    getBeamPoint(field, interpolate(startDegrees, endDegrees, index / (pointCount - 1)), radius),
+    getBeamPoint(
+      field,
+      interpolateNumber(startDegrees, endDegrees, index / (pointCount - 1)),
+      radius,
+    ),
   );
 }
 

@@ -22,7 +22,7 @@ export function createList<Item>(count: number, createItem: (index: number) => I
   return items;
 }
 
-export function interpolate(start: number, end: number, fraction: number): number {
+export function interpolateNumber(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }
 
@@ -41,12 +41,17 @@ export function sampleContour(contour: Contour, fraction: number): Point {
   return interpolatePoint(getPoint(contour, index), getPoint(contour, index + 1), position - index);
 }
 
-export function translate(contour: Contour, deltaX: number, deltaY: number): Point[] {
+export function translateContour(contour: Contour, deltaX: number, deltaY: number): Point[] {
   return contour.map((point) => [point[0] + deltaX, point[1] + deltaY]);
 }
 
 /** Scales `contour` and rotates it clockwise on screen, both about `origin`. */
-export function transform(contour: Contour, origin: Point, scale: number, degrees = 0): Point[] {
+export function transformContour(
+  contour: Contour,
+  origin: Point,
+  scale: number,
+  degrees = 0,
+): Point[] {
   const cosine = Math.cos(degrees * RADIANS_PER_DEGREE) * scale;
   const sine = Math.sin(degrees * RADIANS_PER_DEGREE) * scale;
   return contour.map((point) => {
@@ -86,7 +91,7 @@ export function createEllipse(
     const angle = (index / 10) * 2 * Math.PI;
     return [center[0] + radiusX * Math.cos(angle), center[1] + radiusY * Math.sin(angle)];
   });
-  return degrees === 0 ? points : transform(points, center, 1, degrees);
+  return degrees === 0 ? points : transformContour(points, center, 1, degrees);
 }
 
 export function createRectangle({ x, y, width, height }: Rect): Point[] {

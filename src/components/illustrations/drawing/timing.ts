@@ -1,4 +1,4 @@
-import { getPoint, interpolate, parsePoints } from './geometry';
+import { getPoint, interpolateNumber, parsePoints } from './geometry';
 
 type TimingCurve = (phase: number) => number;
 
@@ -13,7 +13,7 @@ export function createTimingCurve(knots: string): TimingCurve {
     const start = getPoint(points, index - 1);
     const end = getPoint(points, index);
     const fraction = (phase - start[0]) / (end[0] - start[0]);
-    return interpolate(start[1], end[1], fraction * fraction * (3 - 2 * fraction));
+    return interpolateNumber(start[1], end[1], fraction * fraction * (3 - 2 * fraction));
   };
 }
 

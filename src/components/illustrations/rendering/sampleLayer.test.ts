@@ -1,4 +1,4 @@
-import { parsePoints, translate } from '../drawing/geometry';
+import { parsePoints, translateContour } from '../drawing/geometry';
 import type { Layer } from '../drawing/scene';
 import { getLayerFrame, interpolateKeyframes, sampleKeyframes } from './sampleLayer';
 
@@ -11,7 +11,7 @@ const slidingLine: Layer = {
   name: 'line',
   curve: 'polyline',
   paints: [],
-  contours: (phase) => [translate(parsePoints('0,0 0,10'), 100 * phase, 0)],
+  contours: (phase) => [translateContour(parsePoints('0,0 0,10'), 100 * phase, 0)],
   getOpacity: (phase) => phase,
 };
 

@@ -6,8 +6,8 @@ import {
   interpolatePoint,
   parsePoints,
   sampleContour,
-  transform,
-  translate,
+  transformContour,
+  translateContour,
 } from '../drawing/geometry';
 import {
   createDepthGradient,
@@ -33,7 +33,7 @@ export function followBreath(
 ): (phase: number) => Contour[] {
   return (phase) => {
     const distance = excursion * getInspiration(phase);
-    return contours.map((contour) => translate(contour, distance, -0.1 * distance));
+    return contours.map((contour) => translateContour(contour, distance, -0.1 * distance));
   };
 }
 
@@ -47,9 +47,9 @@ export function createLiverVessels([x, y]: Point, excursion: number): Layer[] {
     createEllipse([34, -8], 7, 3.2, -25),
     createEllipse([16, -58], 3.5, 2, -10),
   ];
-  const place = (contours: Contour[]): Layer['contours'] =>
+  const positionContours = (contours: Contour[]): Layer['contours'] =>
     followBreath(
-      contours.map((contour) => translate(contour, x, y)),
+      contours.map((contour) => translateContour(contour, x, y)),
       excursion,
     );
   return [
@@ -57,13 +57,13 @@ export function createLiverVessels([x, y]: Point, excursion: number): Layer[] {
       name: 'hepaticVein',
       curve: 'closedSpline',
       paints: [{ fill: getGray(12), stroke: getGray(12), strokeWidth: 3.5, strokeOpacity: 0.35 }],
-      contours: place([hepaticVein]),
+      contours: positionContours([hepaticVein]),
     },
     {
       name: 'portalBranches',
       curve: 'closedSpline',
       paints: [{ fill: getGray(9), stroke: getGray(85), strokeWidth: 2.2, strokeOpacity: 0.8 }],
-      contours: place(portalBranches),
+      contours: positionContours(portalBranches),
     },
   ];
 }
@@ -88,9 +88,11 @@ const PYRAMID_CENTERS = '-48,-10 -28,-19 -5,-22 19,-21 42,-14 -42,19 36,19';
 
 /** Returns the kidney in its long axis: bright capsule, dark cortex and pyramids, bright sinus. */
 export function createKidney(center: Point, degrees: number, excursion: number): Layer[] {
-  const place = (contours: Contour[]): Layer['contours'] =>
+  const positionContours = (contours: Contour[]): Layer['contours'] =>
     followBreath(
-      contours.map((contour) => translate(transform(contour, [0, 0], 1, degrees), ...center)),
+      contours.map((contour) =>
+        translateContour(transformContour(contour, [0, 0], 1, degrees), ...center),
+      ),
       excursion,
     );
   const pyramids = parsePoints(PYRAMID_CENTERS).map((point) =>
@@ -104,19 +106,19 @@ export function createKidney(center: Point, degrees: number, excursion: number):
         { stroke: getGray(90), strokeWidth: 10, strokeOpacity: 0.3 },
         { fill: getGray(35), stroke: getGray(95), strokeWidth: 3, strokeOpacity: 0.7 },
       ],
-      contours: place([parsePoints(KIDNEY)]),
+      contours: positionContours([parsePoints(KIDNEY)]),
     },
     {
       name: 'renalPyramids',
       curve: 'closedSpline',
       paints: [{ fill: getGray(19), stroke: getGray(19), strokeWidth: 4, strokeOpacity: 0.45 }],
-      contours: place(pyramids),
+      contours: positionContours(pyramids),
     },
     {
       name: 'renalSinus',
       curve: 'closedSpline',
       paints: createSoftFill(getGray(84), 4, 0.85),
-      contours: place([parsePoints(RENAL_SINUS)]),
+      contours: positionContours([parsePoints(RENAL_SINUS)]),
     },
   ];
 }

@@ -4,7 +4,7 @@ import {
   createRectangle,
   getPoint,
   parsePoints,
-  transform,
+  transformContour,
 } from '../drawing/geometry';
 import { CALIPER_LINE_PAINT, CALIPER_PAINT, scanColors } from '../drawing/paints';
 import type { Contour, Layer, Point, Rect } from '../drawing/scene';
@@ -74,7 +74,11 @@ export function createArrows(name: string, shafts: readonly Contour[]): Layer {
     const tail = getPoint(shaft, 0);
     const tip = getPoint(shaft, 1);
     const scale = 11 / Math.hypot(tip[0] - tail[0], tip[1] - tail[1]);
-    return [...transform([tail], tip, scale, 40), tip, ...transform([tail], tip, scale, -40)];
+    return [
+      ...transformContour([tail], tip, scale, 40),
+      tip,
+      ...transformContour([tail], tip, scale, -40),
+    ];
   });
   return {
     name,

@@ -1,16 +1,16 @@
 import {
   createRibbon,
   getPoint,
-  interpolate,
+  interpolateNumber,
   interpolateContour,
   interpolatePoint,
   offsetContour,
   parsePoints,
-  translate,
+  translateContour,
 } from '../drawing/geometry';
 import type { Contour, ParametersOf, Point } from '../drawing/scene';
 
-type Parameters = ParametersOf<'apical'>;
+type ApicalParameters = ParametersOf<'apical'>;
 
 /** An endocardial border at end-diastole and end-systole. */
 interface Border {
@@ -23,7 +23,7 @@ interface LeftVentricle extends Border {
 }
 
 /** Nine points, clockwise from the septal hinge of the mitral valve over the apex. */
-const LEFT_VENTRICLES: Record<Parameters['leftVentricle'] | 'compressed', LeftVentricle> = {
+const LEFT_VENTRICLES: Record<ApicalParameters['leftVentricle'] | 'compressed', LeftVentricle> = {
   normal: {
     diastole: '200,188 192,160 188,120 194,74 214,53 241,71 264,114 270,159 261,190',
     systole: '201,174 201,150 200,117 202,78 214,58 232,77 248,114 256,150 258,172',
@@ -52,7 +52,7 @@ const LEFT_VENTRICLES: Record<Parameters['leftVentricle'] | 'compressed', LeftVe
 };
 
 /** Five points of the free wall, clockwise from the lateral tricuspid hinge to the apex. */
-const RIGHT_VENTRICLES: Record<Parameters['rightVentricle'], Border> = {
+const RIGHT_VENTRICLES: Record<ApicalParameters['rightVentricle'], Border> = {
   normal: {
     diastole: '129,188 121,164 128,134 148,103 171,85',
     systole: '135,168 134,151 142,129 158,107 176,93',
@@ -91,7 +91,8 @@ export interface HeartPose {
 function createAtrium(leftHinge: Point, rightHinge: Point, bulges: [number, number]): Point[] {
   const [leftBulge, rightBulge] = bulges;
   const roofY = ATRIAL_ROOF_Y + (rightHinge[0] - leftHinge[0] - 60) * 0.35;
-  const getY = (hinge: Point, fraction: number): number => interpolate(hinge[1], roofY, fraction);
+  const getY = (hinge: Point, fraction: number): number =>
+    interpolateNumber(hinge[1], roofY, fraction);
   return [
     [rightHinge[0] + rightBulge, getY(rightHinge, 0.33)],
     [rightHinge[0] + rightBulge * 0.7 - 6, getY(rightHinge, 0.76)],
@@ -102,12 +103,14 @@ function createAtrium(leftHinge: Point, rightHinge: Point, bulges: [number, numb
 }
 
 /** Returns the function that gives the four chambers of the heart that `parameters` describe. */
-export function createHeartModel(parameters: Parameters): (state: HeartState) => HeartPose {
+export function createHeartModel(parameters: ApicalParameters): (state: HeartState) => HeartPose {
   const isRightDilated = parameters.rightVentricle === 'dilated';
   const left = LEFT_VENTRICLES[isRightDilated ? 'compressed' : parameters.leftVentricle];
   const leftDiastole = parsePoints(left.diastole);
   const leftSystole = parsePoints(left.systole);
-  const thicknesses = [0.7, 1, 1, 0.95, 0.75, 0.9, 1, 1, 0.8].map((f) => f * left.wallThickness);
+  const thicknesses = [0.7, 1, 1, 0.95, 0.75, 0.9, 1, 1, 0.8].map(
+    (factor) => factor * left.wallThickness,
+  );
   const outerDiastole = offsetContour(leftDiastole, thicknesses);
   const outerSystole = outerDiastole.map(([x, y], index): Point => {
     const start = getPoint(leftDiastole, index);
@@ -120,8 +123,8 @@ export function createHeartModel(parameters: Parameters): (state: HeartState) =>
   const septumShiftX = isRightDilated ? 0 : getPoint(outerDiastole, 2)[0] - REFERENCE_SEPTUM_X;
   // An underfilled heart has a narrow right ventricle too.
   const shiftX = septumShiftX + (parameters.leftVentricle === 'hyperdynamic' ? 5 : 0);
-  const rightDiastole = translate(parsePoints(right.diastole), shiftX, 0);
-  const rightSystole = translate(parsePoints(right.systole), shiftX, 0);
+  const rightDiastole = translateContour(parsePoints(right.diastole), shiftX, 0);
+  const rightSystole = translateContour(parsePoints(right.systole), shiftX, 0);
   const collapsedFreeWall = parsePoints(COLLAPSED_FREE_WALL);
 
   return ({ contraction, ventricularCollapse, atrialCollapse }) => {

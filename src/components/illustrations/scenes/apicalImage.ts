@@ -4,7 +4,7 @@ import {
   getPoint,
   interpolatePoint,
   parsePoints,
-  transform,
+  transformContour,
 } from '../drawing/geometry';
 import {
   createRaggedFill,
@@ -25,7 +25,7 @@ import { createHeartModel, createLeaflets, type HeartPose } from './apicalAnatom
 import { createEffusion, PERICARDIUM_PAINTS } from './pericardium';
 import { BLOOD, createBodyWall, createMediastinum } from './tissue';
 
-type Parameters = ParametersOf<'apical'>;
+type ApicalParameters = ParametersOf<'apical'>;
 export type GetPose = (phase: number) => HeartPose;
 
 /** A heart in an effusion is scanned at a greater depth, so it is drawn smaller. */
@@ -47,7 +47,7 @@ const MYOCARDIUM: Gradient = {
   ],
 };
 
-export function createPoseGetter(parameters: Parameters): GetPose {
+export function createPoseGetter(parameters: ApicalParameters): GetPose {
   const getModelPose = createHeartModel(parameters);
   const severity = parameters.pericardium === 'tamponade' ? 1 : 0;
   return memoizeByPhase((phase) => {
@@ -58,14 +58,14 @@ export function createPoseGetter(parameters: Parameters): GetPose {
     });
     if (parameters.pericardium === 'normal') return pose;
     const swingDegrees = severity * 3.5 * Math.sin(2 * Math.PI * phase) - 1;
-    const swing = (contour: Contour): Contour =>
-      transform(contour, EFFUSION_PIVOT, EFFUSION_SCALE, swingDegrees);
+    const swingContour = (contour: Contour): Contour =>
+      transformContour(contour, EFFUSION_PIVOT, EFFUSION_SCALE, swingDegrees);
     return {
-      epicardium: swing(pose.epicardium),
-      leftVentricle: swing(pose.leftVentricle),
-      rightVentricle: swing(pose.rightVentricle),
-      leftAtrium: swing(pose.leftAtrium),
-      rightAtrium: swing(pose.rightAtrium),
+      epicardium: swingContour(pose.epicardium),
+      leftVentricle: swingContour(pose.leftVentricle),
+      rightVentricle: swingContour(pose.rightVentricle),
+      leftAtrium: swingContour(pose.leftAtrium),
+      rightAtrium: swingContour(pose.rightAtrium),
     };
   });
 }
@@ -83,21 +83,21 @@ function createTrabeculae({ leftVentricle, rightVentricle }: HeartPose): Contour
   ];
 }
 
-export function createApicalLayers(parameters: Parameters, getPose: GetPose): Layer[] {
+export function createApicalLayers(parameters: ApicalParameters, getPose: GetPose): Layer[] {
   const { pericardium, leftVentricle: leftVentricleType } = parameters;
   // A low stroke volume opens the mitral valve less.
   const mitralExcursion = leftVentricleType === 'dilated' ? 0.5 : 0.92;
-  const isDry = pericardium === 'normal';
+  const hasEffusion = pericardium !== 'normal';
   return [
     createMediastinum([200, 200]),
     ...createBodyWall(SECTOR_FIELD, 40),
-    ...(isDry ? [] : [createEffusion(pericardium)]),
+    ...(hasEffusion ? [createEffusion(pericardium)] : []),
     {
       name: 'myocardium',
       curve: 'closedSpline',
-      paints: isDry
-        ? [...PERICARDIUM_PAINTS, { fill: MYOCARDIUM, fillOpacity: 0.9 }]
-        : createSoftFill(MYOCARDIUM, 2),
+      paints: hasEffusion
+        ? createSoftFill(MYOCARDIUM, 2)
+        : [...PERICARDIUM_PAINTS, { fill: MYOCARDIUM, fillOpacity: 0.9 }],
       contours: (phase) => [getPose(phase).epicardium],
     },
 
@@ -150,7 +150,7 @@ export function createApicalLayers(parameters: Parameters, getPose: GetPose): La
 
 /** Returns a normal heart without motion. With `hasAorticRoot` it is the five-chamber view. */
 export function createStillApicalLayers(hasAorticRoot: boolean): Layer[] {
-  const parameters: Parameters = {
+  const parameters: ApicalParameters = {
     type: 'apical',
     heartRateBpm: 60,
     leftVentricle: 'normal',

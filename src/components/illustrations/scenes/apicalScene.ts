@@ -1,4 +1,4 @@
-import { getPoint, interpolatePoint, translate } from '../drawing/geometry';
+import { getPoint, interpolatePoint, translateContour } from '../drawing/geometry';
 import { OUTLINE_PAINT } from '../drawing/paints';
 import { createCrop, createFullPanel } from '../drawing/scene';
 import type { Contour, Layer, ParametersOf, Point, Scene } from '../drawing/scene';
@@ -7,22 +7,25 @@ import { createArrows, createSectorAnnotations } from './annotations';
 import { createApicalLayers, createPoseGetter, type GetPose } from './apicalImage';
 import { createColorBox, createRegurgitantFlow } from './colorDoppler';
 
-type Parameters = ParametersOf<'apical'>;
+type ApicalParameters = ParametersOf<'apical'>;
 
 function getMidpoint(contour: Contour, firstIndex: number, secondIndex: number): Point {
   return interpolatePoint(getPoint(contour, firstIndex), getPoint(contour, secondIndex), 0.5);
 }
 
-function getStillPhase({ pericardium, hasMitralRegurgitation }: Parameters): number {
+function getStillPhase({ pericardium, hasMitralRegurgitation }: ApicalParameters): number {
   if (pericardium === 'tamponade') return EARLY_DIASTOLE;
   return hasMitralRegurgitation ? MID_SYSTOLE : 0;
 }
 
-function createFindingAnnotations(parameters: Parameters, getPose: GetPose): Layer[] {
+function createFindingAnnotations(parameters: ApicalParameters, getPose: GetPose): Layer[] {
   if (parameters.hasMitralRegurgitation) return createColorBox();
   if (parameters.pericardium === 'tamponade') {
     const freeWall = getPoint(getPose(EARLY_DIASTOLE).rightVentricle, 2);
-    const shaft = [...translate([freeWall], -42, -14), ...translate([freeWall], -14, -5)];
+    const shaft = [
+      ...translateContour([freeWall], -42, -14),
+      ...translateContour([freeWall], -14, -5),
+    ];
     return [{ ...createArrows('collapseArrow', [shaft]), form: 'still' }];
   }
   if (parameters.pericardium === 'effusion' || parameters.rightVentricle === 'dilated') return [];
@@ -37,7 +40,7 @@ function createFindingAnnotations(parameters: Parameters, getPose: GetPose): Lay
   ];
 }
 
-export function createApicalScene(parameters: Parameters): Scene {
+export function createApicalScene(parameters: ApicalParameters): Scene {
   const getPose = createPoseGetter(parameters);
   const layers = createApicalLayers(parameters, getPose);
   if (parameters.hasMitralRegurgitation) {

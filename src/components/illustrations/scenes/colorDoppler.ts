@@ -4,8 +4,8 @@ import {
   getPoint,
   interpolatePoint,
   parsePoints,
-  transform,
-  translate,
+  transformContour,
+  translateContour,
 } from '../drawing/geometry';
 import { getGray } from '../drawing/paints';
 import type { Contour, Gradient, Layer, Point } from '../drawing/scene';
@@ -89,7 +89,10 @@ export function createRegurgitantFlow(getVentricle: (phase: number) => Contour):
       contours: (phase) => {
         const degrees = swayDegrees * Math.sin(phase * 44);
         return [
-          translate(transform(contour, [0, 0], getJetSize(phase), degrees), ...getOrifice(phase)),
+          translateContour(
+            transformContour(contour, [0, 0], getJetSize(phase), degrees),
+            ...getOrifice(phase),
+          ),
         ];
       },
     };
@@ -102,7 +105,7 @@ export function createRegurgitantFlow(getVentricle: (phase: number) => Contour):
       curve: 'closedSpline',
       paints: [{ fill: INFLOW_COLOR }],
       getOpacity: getInflowOpening,
-      contours: (phase) => [translate(inflow, ...getOrifice(phase))],
+      contours: (phase) => [translateContour(inflow, ...getOrifice(phase))],
     },
     {
       name: 'regurgitantJet',

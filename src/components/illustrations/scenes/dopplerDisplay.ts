@@ -5,7 +5,7 @@ import {
   createRectangle,
   interpolatePoint,
   parsePoints,
-  translate,
+  translateContour,
 } from '../drawing/geometry';
 import { CALIPER_PAINT, createSoftFill, getGray, scanColors } from '../drawing/paints';
 import { createRandom } from '../drawing/random';
@@ -133,23 +133,24 @@ function createReferencePanel({ sampleName }: DopplerDisplay): Panel {
 
 function createCursorLayers({ mode, sampleName }: DopplerDisplay): Layer[] {
   const scale = REFERENCE_FRAME.width / SCENE_BOUNDS.width;
-  const getBeamPoint = (fraction: number): Point => {
+  const getCursorPoint = (fraction: number): Point => {
     const [x, y] = interpolatePoint(SECTOR_FIELD.origin, SAMPLE_POSITIONS[sampleName], fraction);
     return [REFERENCE_FRAME.x + x * scale, REFERENCE_FRAME.y + y * scale];
   };
-  const gate = createDash(getBeamPoint(1), 6);
+  const gate = createDash(getCursorPoint(1), 6);
   return [
     {
       name: 'beam',
       curve: 'polyline',
       paints: [{ stroke: scanColors.scanCaliper, strokeWidth: 1, strokeDasharray: '0.5 3' }],
-      contours: [[getBeamPoint(0.1), getBeamPoint(1.55)]],
+      contours: [[getCursorPoint(0.1), getCursorPoint(1.55)]],
     },
     {
       name: 'sampleGate',
       curve: 'polyline',
       paints: [{ ...CALIPER_PAINT, strokeWidth: 1.2 }],
-      contours: mode === 'pulsed' ? [translate(gate, 0, -2), translate(gate, 0, 2)] : [gate],
+      contours:
+        mode === 'pulsed' ? [translateContour(gate, 0, -2), translateContour(gate, 0, 2)] : [gate],
     },
   ];
 }

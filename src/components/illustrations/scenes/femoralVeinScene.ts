@@ -3,7 +3,7 @@ import {
   createEllipse,
   createList,
   createRectangle,
-  interpolate,
+  interpolateNumber,
   parsePoints,
 } from '../drawing/geometry';
 import { createSoftFill, createSoftStroke, FLUID, getGray } from '../drawing/paints';
@@ -56,7 +56,7 @@ const THROMBUS: Gradient = {
 };
 
 function compressDepth(y: number, pressure: number): number {
-  return LINEAR_FIELD.y + (y - LINEAR_FIELD.y) * interpolate(1, COMPRESSED_DEPTH, pressure);
+  return LINEAR_FIELD.y + (y - LINEAR_FIELD.y) * interpolateNumber(1, COMPRESSED_DEPTH, pressure);
 }
 
 function createFibers(): Contour[] {
@@ -82,17 +82,21 @@ function createArtery(pressure: number, phase: number, hasThrombus: boolean): Co
 }
 
 function createVein(pressure: number, hasThrombus: boolean, scale = 1): Contour {
-  const radiusY = hasThrombus ? interpolate(43, 41, pressure) : interpolate(38, 0, pressure);
-  const radiusX = interpolate(45, hasThrombus ? 47 : 42, pressure);
+  const radiusY = hasThrombus
+    ? interpolateNumber(43, 41, pressure)
+    : interpolateNumber(38, 0, pressure);
+  const radiusX = interpolateNumber(45, hasThrombus ? 47 : 42, pressure);
   return createEllipse([232, compressDepth(160, pressure)], radiusX * scale, radiusY * scale, 8);
 }
 
 /** Returns the layers of one half of the screen. Only the half with `isPressed` moves. */
 function createGroinLayers(hasThrombus: boolean, isPressed: boolean): Layer[] {
-  const animate = (draw: (pressure: number, phase: number) => Contour[]): Layer['contours'] =>
-    isPressed ? (phase) => draw(getPressure(phase), phase) : draw(0, 0);
-  const compress = (contours: Contour[]): Layer['contours'] =>
-    animate((pressure) =>
+  const animateContours = (
+    drawContours: (pressure: number, phase: number) => Contour[],
+  ): Layer['contours'] =>
+    isPressed ? (phase) => drawContours(getPressure(phase), phase) : drawContours(0, 0);
+  const compressContours = (contours: Contour[]): Layer['contours'] =>
+    animateContours((pressure) =>
       contours.map((contour) =>
         contour.map((point) => [point[0], compressDepth(point[1], pressure)]),
       ),
@@ -101,7 +105,7 @@ function createGroinLayers(hasThrombus: boolean, isPressed: boolean): Layer[] {
     name: 'thrombus',
     curve: 'closedSpline',
     paints: createSoftFill(THROMBUS, 3),
-    contours: animate((pressure) => [
+    contours: animateContours((pressure) => [
       createVein(pressure, true, 0.8).map(([x, y], index) => [
         x + (index % 3) * 1.5,
         y + 5 - (index % 2) * 3,
@@ -127,19 +131,19 @@ function createGroinLayers(hasThrombus: boolean, isPressed: boolean): Layer[] {
           strokeOpacity: 0.3,
         },
       ],
-      contours: compress(MUSCLES.map(parsePoints)),
+      contours: compressContours(MUSCLES.map(parsePoints)),
     },
     {
       name: 'fibers',
       curve: 'polyline',
       paints: [{ stroke: getGray(72), strokeWidth: 1.8, strokeOpacity: 0.45 }],
-      contours: compress(createFibers()),
+      contours: compressContours(createFibers()),
     },
     {
       name: 'fasciae',
       curve: 'openSpline',
       paints: createSoftStroke(getGray(86), 2.4, 0.8),
-      contours: compress(FASCIAE.map(parsePoints)),
+      contours: compressContours(FASCIAE.map(parsePoints)),
     },
     {
       name: 'vein',
@@ -148,7 +152,7 @@ function createGroinLayers(hasThrombus: boolean, isPressed: boolean): Layer[] {
         { stroke: getGray(88), strokeWidth: 8, strokeOpacity: 0.6 },
         { fill: FLUID, stroke: FLUID, strokeWidth: 2, strokeOpacity: 0.6 },
       ],
-      contours: animate((pressure) => [createVein(pressure, hasThrombus)]),
+      contours: animateContours((pressure) => [createVein(pressure, hasThrombus)]),
     },
     ...(hasThrombus ? [thrombus] : []),
     {
@@ -158,7 +162,7 @@ function createGroinLayers(hasThrombus: boolean, isPressed: boolean): Layer[] {
         { stroke: getGray(90), strokeWidth: 13, strokeOpacity: 0.3 },
         { fill: FLUID, stroke: getGray(94), strokeWidth: 4, strokeOpacity: 0.75 },
       ],
-      contours: animate((pressure, phase) => [createArtery(pressure, phase, hasThrombus)]),
+      contours: animateContours((pressure, phase) => [createArtery(pressure, phase, hasThrombus)]),
     },
   ];
 }

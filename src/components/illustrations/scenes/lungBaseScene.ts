@@ -1,5 +1,5 @@
 import { CONVEX_FIELD } from '../drawing/fields';
-import { parsePoints, translate } from '../drawing/geometry';
+import { parsePoints, translateContour } from '../drawing/geometry';
 import { getGray } from '../drawing/paints';
 import { createCrop, createFullPanel } from '../drawing/scene';
 import type { Layer, ParametersOf, Scene } from '../drawing/scene';
@@ -22,7 +22,7 @@ import {
 } from './thoraxContents';
 import { createBackground, createBodyWall } from './tissue';
 
-type Parameters = ParametersOf<'lungBase'>;
+type LungBaseParameters = ParametersOf<'lungBase'>;
 
 /** From its insertion on the chest wall, over the dome, to the spine. */
 const DIAPHRAGM = '272,38 238,76 212,122 204,172 218,218 248,250';
@@ -33,14 +33,15 @@ const ABDOMINAL_SPINE = '240,259 316,250 390,230';
 const AIR_MOVEMENT = ['150,104 180,79', '146,176 182,164'];
 
 /** The shift of the diaphragm toward the feet, and its excursion. Lost lung volume raises it. */
-const DIAPHRAGM_MOTIONS: Record<Parameters['lung'], { shiftX: number; excursion: number }> = {
-  aerated: { shiftX: -10, excursion: 14 },
-  compressed: { shiftX: 0, excursion: 10 },
-  dynamicBronchogram: { shiftX: 0, excursion: 8 },
-  staticBronchogram: { shiftX: -26, excursion: 2 },
-};
+const DIAPHRAGM_MOTIONS: Record<LungBaseParameters['lung'], { shiftX: number; excursion: number }> =
+  {
+    aerated: { shiftX: -10, excursion: 14 },
+    compressed: { shiftX: 0, excursion: 10 },
+    dynamicBronchogram: { shiftX: 0, excursion: 8 },
+    staticBronchogram: { shiftX: -26, excursion: 2 },
+  };
 
-function createThorax({ effusion, lung }: Parameters): Layer[] {
+function createThorax({ effusion, lung }: LungBaseParameters): Layer[] {
   const isSeptated = effusion === 'septated';
   const pleuralSpace: Layer = {
     name: 'pleuralSpace',
@@ -63,10 +64,10 @@ function createThorax({ effusion, lung }: Parameters): Layer[] {
   }
 }
 
-export function createLungBaseScene(parameters: Parameters): Scene {
+export function createLungBaseScene(parameters: LungBaseParameters): Scene {
   const { effusion, lung } = parameters;
   const { shiftX, excursion } = DIAPHRAGM_MOTIONS[lung];
-  const diaphragm = translate(parsePoints(DIAPHRAGM), shiftX, 0);
+  const diaphragm = translateContour(parsePoints(DIAPHRAGM), shiftX, 0);
 
   // Fluid and airless lung carry sound to the spine above the diaphragm. Aerated lung does not.
   const isNormal = effusion === 'none' && lung === 'aerated';

@@ -5,7 +5,7 @@ import {
   createWedge,
   getBeamPoint,
 } from '../drawing/fields';
-import { createList, interpolate } from '../drawing/geometry';
+import { createList, interpolateNumber } from '../drawing/geometry';
 import { createDepthGradient, createSoftFill, createSoftStroke, getGray } from '../drawing/paints';
 import type { Contour, Layer, Point } from '../drawing/scene';
 import {
@@ -43,8 +43,8 @@ function createALines({ aLineSpan, windowDegrees }: LungImage): Layer[] {
     radii.map((radius) =>
       createArc(
         CONVEX_FIELD,
-        interpolate(start, end, inset) * windowDegrees,
-        interpolate(end, start, inset) * windowDegrees,
+        interpolateNumber(start, end, inset) * windowDegrees,
+        interpolateNumber(end, start, inset) * windowDegrees,
         radius,
         5,
       ),

@@ -7,14 +7,14 @@ import { CONVEX_MARKER, createOrientationMarker } from './annotations';
 import { createLungLayers, type LungImage } from './lungImage';
 import { createGrainPanels, createMModeLines, PLEURA_Y } from './mModeStrip';
 
-type Parameters = ParametersOf<'lung'>;
+type LungParameters = ParametersOf<'lung'>;
 type Pattern = Pick<LungImage, 'bLines' | 'aLineSpan'>;
 type Layout = Omit<Scene, 'periodMs' | 'stillPhase'>;
 
 const A_PATTERN: Pattern = { bLines: [], aLineSpan: [-1, 1] };
 
 /** The patterns of the right and the left lung. */
-const PATTERNS: Record<Parameters['bLines'], readonly [Pattern, Pattern]> = {
+const PATTERNS: Record<LungParameters['bLines'], readonly [Pattern, Pattern]> = {
   none: [A_PATTERN, A_PATTERN],
   focal: [{ bLines: parsePoints('-0.42,0.05 -0.16,0.09 0.1,0.06 0.36,0.05') }, A_PATTERN],
   diffuse: [
@@ -33,7 +33,7 @@ const HALF_WIDTH = 196;
 const STRIP_TOP = 19;
 const STRIP_HEIGHT = 276;
 
-function createImage(parameters: Parameters, sideIndex: 0 | 1, windowDegrees: number): Layer[] {
+function createImage(parameters: LungParameters, sideIndex: 0 | 1, windowDegrees: number): Layer[] {
   const { pleuralMotion, pleura, bLines } = parameters;
   return createLungLayers({
     pleuralMotion,
@@ -45,7 +45,7 @@ function createImage(parameters: Parameters, sideIndex: 0 | 1, windowDegrees: nu
 }
 
 /** Returns the middle of a convex image in one half of the screen. */
-function createHalfPanel(parameters: Parameters, sideIndex: 0 | 1): Panel {
+function createHalfPanel(parameters: LungParameters, sideIndex: 0 | 1): Panel {
   const size = { y: 0, width: HALF_WIDTH, height: SCENE_BOUNDS.height };
   return {
     overlayName: 'convex',
@@ -55,7 +55,7 @@ function createHalfPanel(parameters: Parameters, sideIndex: 0 | 1): Panel {
   };
 }
 
-function createLayout(parameters: Parameters): Layout {
+function createLayout(parameters: LungParameters): Layout {
   switch (parameters.display) {
     case 'image':
       return {
@@ -111,6 +111,6 @@ function createLayout(parameters: Parameters): Layout {
   }
 }
 
-export function createLungScene(parameters: Parameters): Scene {
+export function createLungScene(parameters: LungParameters): Scene {
   return { periodMs: BREATH_PERIOD_MS, stillPhase: 0.2, ...createLayout(parameters) };
 }

@@ -1,5 +1,5 @@
 import { CONVEX_FIELD, createArc, getBeamPoint } from '../drawing/fields';
-import { createEllipse, createList, interpolate } from '../drawing/geometry';
+import { createEllipse, createList, interpolateNumber } from '../drawing/geometry';
 import { createDepthGradient, createSoftFill, createSoftStroke, getGray } from '../drawing/paints';
 import { createRandom } from '../drawing/random';
 import type { Contour, Layer, ParametersOf } from '../drawing/scene';
@@ -21,7 +21,7 @@ const getPulse = createTimingCurve('0,0 0.15,1 0.35,0 1,0');
 
 /** Returns the position up to which the lung touches the chest wall. */
 export function getLungPoint(phase: number): number {
-  return interpolate(-0.75, 0.65, getInspiration(phase));
+  return interpolateNumber(-0.75, 0.65, getInspiration(phase));
 }
 
 function getDisplacement({ pleuralMotion, pleura }: LungSurface, phase: number): number {
@@ -40,11 +40,11 @@ function getDisplacement({ pleuralMotion, pleura }: LungSurface, phase: number):
 /** Returns the timing and contours of a layer that is attached to the lung surface. */
 export function followLung(
   surface: LungSurface,
-  draw: (displacement: number) => Contour[],
+  drawContours: (displacement: number) => Contour[],
 ): Pick<Layer, 'contours' | 'cycleCount'> {
-  if (surface.pleuralMotion === 'none') return { contours: draw(0) };
+  if (surface.pleuralMotion === 'none') return { contours: drawContours(0) };
   return {
-    contours: (phase) => draw(getDisplacement(surface, phase)),
+    contours: (phase) => drawContours(getDisplacement(surface, phase)),
     cycleCount: surface.pleuralMotion === 'lungPulse' ? BEATS_PER_BREATH : 1,
   };
 }

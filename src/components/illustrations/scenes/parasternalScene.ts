@@ -5,7 +5,7 @@ import {
   getPoint,
   interpolateContour,
   parsePoints,
-  translate,
+  translateContour,
 } from '../drawing/geometry';
 import {
   createRaggedFill,
@@ -89,7 +89,7 @@ function createMotion([diastole, systole]: Motion): (fraction: number) => Point[
 
 function moveWithRoot(contour: Contour, phase: number): Point[] {
   const contraction = getContraction(phase);
-  return translate(contour, ROOT_MOTION[0] * contraction, ROOT_MOTION[1] * contraction);
+  return translateContour(contour, ROOT_MOTION[0] * contraction, ROOT_MOTION[1] * contraction);
 }
 
 function createLeafletGetter(
@@ -103,7 +103,7 @@ function createLeafletGetter(
   return (hinge, phase) => {
     const opened = getOpened(getInflowOpening(phase) * excursion);
     const centerline = interpolateContour(opened, displaced, severity * getAnteriorMotion(phase));
-    return createRibbon(translate(centerline, ...hinge), [2.4, 1.2, 1.2, 1.7]);
+    return createRibbon(translateContour(centerline, ...hinge), [2.4, 1.2, 1.2, 1.7]);
   };
 }
 

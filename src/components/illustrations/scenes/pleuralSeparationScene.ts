@@ -1,5 +1,5 @@
 import { CONVEX_FIELD, getBeamPoint } from '../drawing/fields';
-import { createDash, parsePoints, translate } from '../drawing/geometry';
+import { createDash, parsePoints, translateContour } from '../drawing/geometry';
 import {
   createDepthGradient,
   createSoftFill,
@@ -25,11 +25,11 @@ const AIR_POCKETS = '110,184 140,176 168,192 196,186 222,204 150,210 120,216 186
 const getCaliperOpacity = createTimingCurve('0,1 0.1,1 0.15,0 0.7,0 0.8,1 1,1');
 
 export function createPleuralSeparationScene(): Scene {
-  const expand =
+  const expandContours =
     (contours: Contour[]) =>
     (phase: number): Contour[] =>
       contours.map((contour) =>
-        translate(contour, 0, -INSPIRATORY_EXPANSION * getInspiration(phase)),
+        translateContour(contour, 0, -INSPIRATORY_EXPANSION * getInspiration(phase)),
       );
   const lung = createDepthGradient(CONVEX_FIELD, [
     [230, getGray(58)],
@@ -62,13 +62,13 @@ export function createPleuralSeparationScene(): Scene {
         { stroke: pleura, strokeWidth: 9, strokeOpacity: 0.25 },
         { fill: lung, stroke: pleura, strokeWidth: 3.5 },
       ],
-      contours: expand([parsePoints(LUNG)]),
+      contours: expandContours([parsePoints(LUNG)]),
     },
     {
       name: 'residualAir',
       curve: 'polyline',
       paints: createSoftStroke(getGray(96), 2.4),
-      contours: expand(
+      contours: expandContours(
         parsePoints(AIR_POCKETS).map((point, index) => createDash(point, 3 + (index % 3) * 3)),
       ),
     },

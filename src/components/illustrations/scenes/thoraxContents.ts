@@ -2,11 +2,11 @@ import { CONVEX_BOTTOM_RADIUS, CONVEX_FIELD, createArc, createWedge } from '../d
 import {
   createDash,
   createList,
-  interpolate,
+  interpolateNumber,
   interpolateContour,
   parsePoints,
   sampleContour,
-  translate,
+  translateContour,
 } from '../drawing/geometry';
 import {
   createDepthGradient,
@@ -59,7 +59,7 @@ const CROWDED_BRONCHI = [
 export function createLungCurtain(expirationDegrees: number, inspirationDegrees: number): Layer[] {
   const pleuraRadius = BODY_WALL_RADIUS;
   const getEdgeDegrees = (phase: number): number =>
-    interpolate(expirationDegrees, inspirationDegrees, getInspiration(phase));
+    interpolateNumber(expirationDegrees, inspirationDegrees, getInspiration(phase));
   const haze = createDepthGradient(CONVEX_FIELD, [
     [pleuraRadius, getGray(62)],
     [pleuraRadius + 45, getGray(36)],
@@ -141,7 +141,9 @@ export function createCompressedLung(mobility: number): Layer[] {
       curve: 'polyline',
       paints: [{ stroke: getGray(100), strokeWidth: 3, strokeOpacity: 0.85 }],
       contours: (phase) =>
-        airPockets.map((pocket) => translate(pocket, 0, -6 * mobility * getInspiration(phase))),
+        airPockets.map((pocket) =>
+          translateContour(pocket, 0, -6 * mobility * getInspiration(phase)),
+        ),
     },
   ];
 }

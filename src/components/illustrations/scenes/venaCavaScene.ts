@@ -3,7 +3,7 @@ import {
   createEllipse,
   createRibbon,
   getPoint,
-  interpolate,
+  interpolateNumber,
   interpolateContour,
   offsetContour,
   parsePoints,
@@ -149,7 +149,7 @@ export function createVenaCavaScene(parameters: ParametersOf<'venaCava'>): Scene
       curve: 'closedSpline',
       paints: createSoftFill(BLOOD, 1.6),
       contours: (phase) => {
-        const size = radius * interpolate(1, 1 - maxNarrowing * 0.6, getSniff(phase));
+        const size = radius * interpolateNumber(1, 1 - maxNarrowing * 0.6, getSniff(phase));
         return [
           joinWalls(getWalls(phase)),
           createRibbon(

@@ -17,7 +17,7 @@ interface ScoreRowProps {
 }
 
 function ScoreRow({ store, itemId, label, description, pointsText }: ScoreRowProps): ReactElement {
-  const isTicked = useSelector(() => store.tickedIds$.get().includes(itemId));
+  const isChecked = useSelector(() => store.checkedIds$.get().includes(itemId));
   // With large text, the label needs the width of the points.
   const { isStacked } = useLayoutScale();
   const stackedDescription = [pointsText, description].filter(Boolean).join(' · ');
@@ -25,14 +25,14 @@ function ScoreRow({ store, itemId, label, description, pointsText }: ScoreRowPro
     <CheckboxRow
       label={label}
       description={isStacked ? stackedDescription : description}
-      isChecked={isTicked}
+      isChecked={isChecked}
       onChange={() => store.toggleItem(itemId)}
       trailing={
         !isStacked &&
         pointsText && (
           <Text
             weight="semibold"
-            color={isTicked ? 'accent' : 'textMuted'}
+            color={isChecked ? 'accent' : 'textMuted'}
             isTabular
             maxScale={1.3}
           >
@@ -48,7 +48,7 @@ function Subtotal({ store, groupId }: { store: ScoreStore; groupId: string }): R
   const { tamponadeCriteria } = useContent();
   const { diameterUnit } = useSettings();
   const text = useSelector(() =>
-    formatValue(sumPoints(tamponadeCriteria, store.tickedIds$.get(), groupId), diameterUnit),
+    formatValue(sumPoints(tamponadeCriteria, store.checkedIds$.get(), groupId), diameterUnit),
   );
   return (
     <Text variant="secondary" weight="semibold" color="textMuted" isTabular>

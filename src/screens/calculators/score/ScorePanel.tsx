@@ -22,7 +22,7 @@ interface ScorePanelProps {
   result: ScoreResult | undefined;
 }
 
-/** The total with its verdict. While nothing is ticked, it lists the bands and selects none. */
+/** The total with its verdict. While nothing is checked, it lists the bands and selects none. */
 export function ScorePanel({ calculator, result }: ScorePanelProps): ReactElement {
   const { diameterUnit } = useSettings();
   const { isStacked } = useLayoutScale();

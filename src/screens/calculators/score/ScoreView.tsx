@@ -22,7 +22,7 @@ interface ScoreReaderProps {
 
 function useScoreResult(calculator: ScoreCalculator, store: ScoreStore): ScoreResult | undefined {
   const { tamponadeCriteria } = useContent();
-  return evaluateScore(calculator, tamponadeCriteria, useSelector(store.tickedIds$));
+  return evaluateScore(calculator, tamponadeCriteria, useSelector(store.checkedIds$));
 }
 
 function ScoreFooter({ calculator, store, handling }: ScoreReaderProps): ReactElement {
@@ -40,12 +40,12 @@ function ScoreComparison({ calculator, store, handling }: ScoreReaderProps): Rea
   return result && handling.renderComparison?.(result.calculation);
 }
 
-/** Selects only the verdict, so that a tick within one band does not render the table. */
+/** Selects only the verdict, so that a toggle within one band does not render the table. */
 function ScoreThresholds({ calculator, store }: Omit<ScoreReaderProps, 'handling'>): ReactElement {
   const { tamponadeCriteria } = useContent();
   const { diameterUnit } = useSettings();
   const verdictId = useSelector(
-    () => evaluateScore(calculator, tamponadeCriteria, store.tickedIds$.get())?.verdict.id,
+    () => evaluateScore(calculator, tamponadeCriteria, store.checkedIds$.get())?.verdict.id,
   );
   const overrideVerdict = calculator.overrideVerdicts.find(({ id }) => id === verdictId);
   return (

@@ -7,7 +7,7 @@ import { QuestionReview } from './QuestionReview';
 
 export function DebriefReview({ attempt }: { attempt: Attempt }): ReactElement {
   const { practiceCase, questions, chosenOptionIds } = attempt;
-  const missedSigns = questions.filter(
+  const missedQuestions = questions.filter(
     (question) => question.node && !isCorrect(question, chosenOptionIds[question.id]),
   );
 
@@ -27,8 +27,8 @@ export function DebriefReview({ attempt }: { attempt: Attempt }): ReactElement {
 
   return (
     <>
-      {missedSigns.length > 0 ? (
-        <Section title="Missed signs">{renderReviews(missedSigns)}</Section>
+      {missedQuestions.length > 0 ? (
+        <Section title="Missed signs">{renderReviews(missedQuestions)}</Section>
       ) : (
         <Callout tone="accent" icon={CircleCheck} title="You read every sign correctly" />
       )}

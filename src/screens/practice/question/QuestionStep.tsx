@@ -8,7 +8,7 @@ import { useAnswerLock } from '../../../hooks/useAnswerLock';
 import { listSteps } from '../../../services/algorithm/listSteps';
 import { isCorrect, listRevealedAnswers, type Attempt } from '../../../services/practice/attempt';
 import type { Question } from '../../../services/practice/listQuestions';
-import { FindingsSoFar } from '../FindingsSoFar';
+import { RevealedFindings } from '../RevealedFindings';
 import { VitalSigns } from '../VitalSigns';
 import { Explanation } from './Explanation';
 import { QuestionAnswers } from './QuestionAnswers';
@@ -101,7 +101,7 @@ export function QuestionStep({
       {!node && (
         <>
           {answers}
-          <FindingsSoFar attempt={attempt} />
+          <RevealedFindings attempt={attempt} />
           {!isAnswered && <VitalSigns vitals={practiceCase.vitals} />}
         </>
       )}

@@ -2,21 +2,23 @@ import { listBandLimits, meetsConditions, type Values } from '../../calculators/
 import type { Band } from '../schemas/calculatorSchema';
 
 /** Smaller than the resolution of any input or output. */
-const PROBE_OFFSET = 1e-4;
+const BOUNDARY_OFFSET = 1e-4;
 
 /** Returns every combination of values at, just below and just above each threshold. */
-function listProbes(bands: readonly Band[]): Values[] {
+function listBoundaryCases(bands: readonly Band[]): Values[] {
   const valueIds = new Set(bands.flatMap((band) => band.conditions.map(({ valueId }) => valueId)));
-  let probes: Values[] = [{}];
+  let boundaryCases: Values[] = [{}];
   for (const valueId of valueIds) {
     const values = listBandLimits(bands, valueId).flatMap((limit) => [
-      limit - PROBE_OFFSET,
+      limit - BOUNDARY_OFFSET,
       limit,
-      limit + PROBE_OFFSET,
+      limit + BOUNDARY_OFFSET,
     ]);
-    probes = probes.flatMap((probe) => values.map((value) => ({ ...probe, [valueId]: value })));
+    boundaryCases = boundaryCases.flatMap((boundaryCase) =>
+      values.map((value) => ({ ...boundaryCase, [valueId]: value })),
+    );
   }
-  return probes;
+  return boundaryCases;
 }
 
 /** Checks that `bands` refer only to `valueIds`, and have neither a gap nor an overlap. */
@@ -31,10 +33,14 @@ export function checkBands(
   if (unknownCondition) {
     return [`Band valueId "${unknownCondition.valueId}" is not always available in ${location}`];
   }
-  for (const probe of listProbes(bands)) {
-    const matchCount = bands.filter((band) => meetsConditions(band.conditions, probe)).length;
+  for (const boundaryCase of listBoundaryCases(bands)) {
+    const matchCount = bands.filter((band) =>
+      meetsConditions(band.conditions, boundaryCase),
+    ).length;
     if (matchCount !== 1) {
-      return [`Expected 1 band for ${JSON.stringify(probe)} in ${location}, found ${matchCount}`];
+      return [
+        `Expected 1 band for ${JSON.stringify(boundaryCase)} in ${location}, found ${matchCount}`,
+      ];
     }
   }
   return [];

@@ -136,7 +136,7 @@ const scoreCalculatorSchema = v.strictObject({
   groups: v.array(labeledIdSchema),
   /** Their conditions refer to the value `total`. */
   bands: v.array(bandSchema),
-  /** In priority order. One ticked override selects its verdict at any total. */
+  /** In priority order. One checked override selects its verdict at any total. */
   overrideVerdicts: v.array(
     v.strictObject({ ...verdictEntries, rule: textSchema, overrides: v.array(labeledIdSchema) }),
   ),

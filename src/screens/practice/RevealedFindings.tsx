@@ -4,7 +4,7 @@ import { listSteps } from '../../services/algorithm/listSteps';
 import { listRevealedAnswers, type Attempt } from '../../services/practice/attempt';
 
 /** The expected answers of the steps that the learner has answered. */
-export function FindingsSoFar({ attempt }: { attempt: Attempt }): ReactElement | null {
+export function RevealedFindings({ attempt }: { attempt: Attempt }): ReactElement | null {
   const answers = listRevealedAnswers(attempt);
   if (answers.length === 0) return null;
   return (
