@@ -1,6 +1,6 @@
 import type { Storage } from '../src/services/storage/storage';
 
-export interface MemoryStorage extends Storage {
+interface MemoryStorage extends Storage {
   /** While true, `set`, `delete` and `clear` throw and change nothing. */
   isWriteFailing: boolean;
 }

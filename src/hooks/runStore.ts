@@ -10,7 +10,7 @@ import type { AppServices } from '../services/device/appServices';
 import type { Predecessor } from '../services/history/predecessor';
 import { attemptWrite } from '../services/storage/attemptWrite';
 
-export type RejectedDraft = Extract<Draft, { status: 'outdated' | 'unreadable' }>;
+type RejectedDraft = Extract<Draft, { status: 'outdated' | 'unreadable' }>;
 
 export interface RunStore {
   /** The unsaved run, if any. */

@@ -11,7 +11,7 @@ import { TEXTBOOK_SCANS } from './textbookScans';
 // Each function returns a description of a violation, or `undefined`. Their expectations are
 // written here as answers, and are not derived from the rules, alerts or conflicts of the content.
 
-export interface EvaluatedPath {
+interface EvaluatedPath {
   content: Content;
   algorithmId: AlgorithmId;
   answers: Answers;

@@ -3,7 +3,7 @@ import type { UltrasoundView } from '../../services/content/schemas/ultrasoundVi
 export type OrganGroup = 'heart' | 'venaCava' | 'lungs' | 'liverAndKidney' | 'femoralVessels';
 
 /** Coordinates are those of anatomyPaths.ts. */
-export interface ProbeSite {
+interface ProbeSite {
   /** Completes "Drawing of the probe …" for screen readers. */
   description: string;
   x: number;

@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { DestructiveRow, useShowToast } from '../../../components';
 import { usePracticeStore } from '../../hooks/appState';
 

@@ -7,7 +7,7 @@ import { checkReferenceContent } from './checks/checkReferenceContent';
 import { checkViewContent } from './checks/checkViewContent';
 import { contentSchema, type Content } from './contentSchema';
 
-export type ContentLoadResult =
+type ContentLoadResult =
   { status: 'valid'; content: Content } | { status: 'invalid'; errors: string[] };
 
 /** In dependency order: a check may assume that the checks before it passed. */

@@ -11,7 +11,7 @@ export interface FindingComparison {
   status: 'changed' | 'unchanged' | 'notReassessed' | 'newlyAssessed';
 }
 
-export interface LikelyProfileComparison {
+interface LikelyProfileComparison {
   earlierNames: string[];
   currentNames: string[];
   /** Earlier likely profiles that are no longer listed while a step assessed then is skipped. */
