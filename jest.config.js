@@ -12,7 +12,7 @@ function createPlatformProject(platform) {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('.pnpm|', `.pnpm|${ESM_PACKAGES}|`),
     ),
-    setupFilesAfterEnv: ['<rootDir>/test/setupPlatform.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupPlatform.ts'],
   };
 }
 

@@ -4,7 +4,7 @@ import { SCHEMA_VERSION, type HistoryRecord } from '../src/services/history/hist
 import { getRecordKey, insertRecord } from '../src/services/history/recordStorage';
 import { readSettings, writeSettings } from '../src/services/settings/settings';
 import type { Storage } from '../src/services/storage/storage';
-import { createMemoryStorage } from '../test/memoryStorage';
+import { createMemoryStorage } from '../test/support/memoryStorage';
 import { createSampleRecords, insertRecordCopies } from './sampleHistory';
 
 const LARGE_RECORD_COUNT = 1000;

@@ -8,9 +8,9 @@ import { getById } from '../src/services/content/getById';
 import type { Annotation } from '../src/services/history/annotation';
 import { createPredecessor } from '../src/services/history/createRecord';
 import { getCalculationKey, getRunKey } from '../src/services/history/recordKeys';
-import { buildCalculation } from './recordBuilders';
-import { content } from './shippedContent';
-import { createFreshServices } from './testServices';
+import { buildCalculation } from './support/recordBuilders';
+import { content } from './support/shippedContent';
+import { createFreshServices } from './support/testServices';
 
 interface Step {
   /** Selects the option, algorithm or record that the command applies to. */

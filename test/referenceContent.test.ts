@@ -1,4 +1,4 @@
-import { content, editContent } from './shippedContent';
+import { content, editContent } from './support/shippedContent';
 
 /** A word with two capitals, such as "LVOT" or "SpO2", or a letter with a prime. */
 const ABBREVIATION = /\b[A-Za-z0-9]*[A-Z][a-z0-9]*[A-Z][A-Za-z0-9]*\b|\b[A-Za-z]′/g;

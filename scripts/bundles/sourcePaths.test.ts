@@ -2,7 +2,7 @@ import { findDevelopmentSources, listPackageDirectories } from './sourcePaths';
 
 test.each([
   '/dev/scenarios.ts',
-  '/test/memoryStorage.ts',
+  '/test/support/memoryStorage.ts',
   '/scripts/checkBundles.ts',
   '/src/App.test.tsx',
 ])('%s is a development source', (sourcePath) => {

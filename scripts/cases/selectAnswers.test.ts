@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { listStepNodes } from '../../src/services/content/listStepNodes';
-import { content } from '../../test/shippedContent';
+import { content } from '../../test/support/shippedContent';
 import { caseFindingsSchema, type CaseFindings } from './caseSchema';
 import { selectAnswers } from './selectAnswers';
 

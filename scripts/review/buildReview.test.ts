@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { content } from '../../test/shippedContent';
+import { content } from '../../test/support/shippedContent';
 import { buildReview, REVIEW_PATH } from './buildReview';
 
 test('docs/clinical-review.md is current (run `npm run generate:review` if not)', () => {

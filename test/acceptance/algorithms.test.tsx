@@ -1,8 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import { advanceTime, pressButton, pressControl, renderApp, restartApp } from '../renderApp';
-import { answerSteps, dismissAlert, jumpToBlock, startRun } from '../runActions';
-import { editContent } from '../shippedContent';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
+import { answerSteps, dismissAlert, jumpToBlock, startRun } from '../support/runActions';
+import { editContent } from '../support/shippedContent';
 
 const IVC_PROMPT = 'How does the IVC look?';
 const VTI_PROMPT = 'What is the LVOT VTI?';

@@ -8,11 +8,11 @@ import {
   launchCalculator,
   saveResult,
   toggleItems,
-} from '../calculatorActions';
-import { getMeasurementCalculator } from '../calculatorForms';
-import { advanceTime, pressButton, pressControl } from '../renderApp';
-import { editContent } from '../shippedContent';
-import { createTestServices, type TestServices } from '../testServices';
+} from '../support/calculatorActions';
+import { getMeasurementCalculator } from '../support/calculatorForms';
+import { advanceTime, pressButton, pressControl } from '../support/renderApp';
+import { editContent } from '../support/shippedContent';
+import { createTestServices, type TestServices } from '../support/testServices';
 
 const RESPONSIVE_VTI = { 'Baseline VTI': '18', 'Post-challenge VTI': '20.5' };
 const URGENT_CRITERIA = ['Malignant disease', 'Orthopnea', 'Dyspnea'];

@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { HistoryRecord } from '../../src/services/history/historyRecord';
 import { listRecordKeys } from '../../src/services/history/recordKeys';
 import { getRecordKey, readEntry } from '../../src/services/history/recordStorage';
-import { enterValues } from '../calculatorActions';
-import { goBack, launchHistory, openRecord } from '../historyActions';
+import { enterValues } from '../support/calculatorActions';
+import { goBack, launchHistory, openRecord } from '../support/historyActions';
 import {
   buildCalculation,
   buildCalculationRecord,
@@ -11,11 +11,11 @@ import {
   buildResult,
   buildRunRecord,
   buildStep,
-} from '../recordBuilders';
-import { openTab, pressButton, pressControl, renderApp, restartApp } from '../renderApp';
-import { answerSteps, startRun, waitForAnswerUnlock } from '../runActions';
-import { createFormat1Storage } from '../storageFormat1';
-import { createTestServices, type TestServices } from '../testServices';
+} from '../support/recordBuilders';
+import { openTab, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { answerSteps, startRun, waitForAnswerUnlock } from '../support/runActions';
+import { createFormat1Storage } from '../support/storageFormat1';
+import { createTestServices, type TestServices } from '../support/testServices';
 
 const EMPTY_TITLE = 'No saved assessments yet';
 

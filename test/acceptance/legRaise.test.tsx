@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { enterValues, getResult, launchCalculator, saveResult } from '../calculatorActions';
-import { advanceTime, pressButton } from '../renderApp';
-import type { TestServices } from '../testServices';
+import { enterValues, getResult, launchCalculator, saveResult } from '../support/calculatorActions';
+import { advanceTime, pressButton } from '../support/renderApp';
+import type { TestServices } from '../support/testServices';
 
 describe('guided leg raise', () => {
   let services: TestServices;

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderApp } from '../renderApp';
+import { pressButton, renderApp } from '../support/renderApp';
 
 async function openFontLicense() {
   await renderApp();

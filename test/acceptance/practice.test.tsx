@@ -4,11 +4,11 @@ import { getById } from '../../src/services/content/getById';
 import { listQuestions } from '../../src/services/practice/listQuestions';
 import { readScores, writeScores } from '../../src/services/practice/scores';
 import type { Storage } from '../../src/services/storage/storage';
-import { getCase } from '../practiceAttempts';
-import { pressButton, pressControl, renderApp, restartApp } from '../renderApp';
-import { answerSteps, startRun, waitForAnswerUnlock } from '../runActions';
-import { content } from '../shippedContent';
-import { createTestServices } from '../testServices';
+import { getCase } from '../support/practiceAttempts';
+import { pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { answerSteps, startRun, waitForAnswerUnlock } from '../support/runActions';
+import { content } from '../support/shippedContent';
+import { createTestServices } from '../support/testServices';
 
 const CASE = getCase('clinic');
 const QUESTIONS = listQuestions(content, CASE);

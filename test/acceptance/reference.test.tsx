@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { enterValues, getResult, toggleItems } from '../calculatorActions';
-import { CALCULATOR_EXAMPLES } from '../calculatorExamples';
-import { CARDIAC_OUTPUT_ROWS } from '../cardiacOutputRows';
-import { enterQuery, typeQuery } from '../referenceActions';
-import { advanceTime, openTab, pressButton, pressControl, renderApp } from '../renderApp';
-import { answerSteps, dismissAlert, jumpToBlock, startRun } from '../runActions';
-import { content } from '../shippedContent';
-import { createTestServices } from '../testServices';
+import { enterValues, getResult, toggleItems } from '../support/calculatorActions';
+import { CALCULATOR_EXAMPLES } from '../support/calculatorExamples';
+import { CARDIAC_OUTPUT_ROWS } from '../support/cardiacOutputRows';
+import { enterQuery, typeQuery } from '../support/referenceActions';
+import { advanceTime, openTab, pressButton, pressControl, renderApp } from '../support/renderApp';
+import { answerSteps, dismissAlert, jumpToBlock, startRun } from '../support/runActions';
+import { content } from '../support/shippedContent';
+import { createTestServices } from '../support/testServices';
 
 const TAPSE_DEFINITION = /^How far the lateral tricuspid annulus moves/;
 

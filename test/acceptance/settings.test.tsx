@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { formatDateTime } from '../../src/services/history/formatTime';
 import { readSettings } from '../../src/services/settings/settings';
-import { goBack, launchHistory } from '../historyActions';
-import { buildCalculationRecord, buildRunRecord } from '../recordBuilders';
-import { openTab, pressButton, pressControl, renderApp, restartApp } from '../renderApp';
-import { answerSteps, startRun } from '../runActions';
-import { content } from '../shippedContent';
-import { createTestServices } from '../testServices';
+import { goBack, launchHistory } from '../support/historyActions';
+import { buildCalculationRecord, buildRunRecord } from '../support/recordBuilders';
+import { openTab, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { answerSteps, startRun } from '../support/runActions';
+import { content } from '../support/shippedContent';
+import { createTestServices } from '../support/testServices';
 
 async function launchSettings(services = createTestServices()) {
   await renderApp(services);

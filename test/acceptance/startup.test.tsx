@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressControl, renderApp, restartApp } from '../renderApp';
-import { editContent } from '../shippedContent';
-import { createFreshServices, createTestServices } from '../testServices';
+import { pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { editContent } from '../support/shippedContent';
+import { createFreshServices, createTestServices } from '../support/testServices';
 
 const CHECKBOX_LABEL = 'I am a healthcare professional';
 

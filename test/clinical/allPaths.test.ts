@@ -1,5 +1,5 @@
 import { evaluateRun } from '../../src/services/algorithm/evaluateRun';
-import { content } from '../shippedContent';
+import { content } from '../support/shippedContent';
 import type { Answers } from './answers';
 import { enumeratePaths } from './enumeratePaths';
 import {

@@ -4,7 +4,7 @@ import type { StepAnswer } from '../../src/services/algorithm/run';
 import type { ResultProfile, RunResult } from '../../src/services/algorithm/runResult';
 import { getById } from '../../src/services/content/getById';
 import type { AlgorithmId } from '../../src/services/content/schemas/algorithmSchema';
-import { content as shippedContent } from '../shippedContent';
+import { content as shippedContent } from '../support/shippedContent';
 
 /** Option ids by node id. */
 export type Answers = Record<string, string>;

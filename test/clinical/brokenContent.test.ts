@@ -1,7 +1,7 @@
 import { getById } from '../../src/services/content/getById';
-import { editContent } from '../shippedContent';
+import { getShockOption, getShockRule } from '../support/contentAccessors';
+import { editContent } from '../support/shippedContent';
 import { evaluateAnswers, UNREMARKABLE_SHOCK_SCAN, type Answers } from './answers';
-import { getShockOption, getShockRule } from './contentAccessors';
 import {
   findMisrankedTextbookScan,
   findMissingAlert,

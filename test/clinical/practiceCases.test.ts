@@ -3,8 +3,8 @@ import { listSteps } from '../../src/services/algorithm/listSteps';
 import { getById } from '../../src/services/content/getById';
 import { listRevealedAnswers } from '../../src/services/practice/attempt';
 import { listQuestions } from '../../src/services/practice/listQuestions';
-import { playCase } from '../practiceAttempts';
-import { content } from '../shippedContent';
+import { playCase } from '../support/practiceAttempts';
+import { content } from '../support/shippedContent';
 import { findDangerousAdvice } from './hazards';
 
 const { cases, sharedFindings } = content.practiceCases;

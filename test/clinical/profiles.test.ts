@@ -1,5 +1,5 @@
 import { resolveAdvice } from '../../src/services/algorithm/resolveAdvice';
-import { content } from '../shippedContent';
+import { content } from '../support/shippedContent';
 import { evaluateAnswers, listProfileIds } from './answers';
 import { EXPECTED_TAGS } from './expectedTags';
 import { findDangerousAdvice } from './hazards';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { insertRecordCopies } from '../../dev/sampleHistory';
-import { createMemoryStorage } from '../memoryStorage';
-import { buildCalculationRecord } from '../recordBuilders';
+import { createMemoryStorage } from '../support/memoryStorage';
+import { buildCalculationRecord } from '../support/recordBuilders';
 import { getButton, goBack, openApp, openTab, pressButton } from './support/actions';
 import { getField, typeValues } from './support/calculatorActions';
 import { expect, test } from './support/fixtures';

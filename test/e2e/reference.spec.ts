@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { CALCULATOR_EXAMPLES } from '../calculatorExamples';
-import { CARDIAC_OUTPUT_ROWS } from '../cardiacOutputRows';
+import { CALCULATOR_EXAMPLES } from '../support/calculatorExamples';
+import { CARDIAC_OUTPUT_ROWS } from '../support/cardiacOutputRows';
 import { getButton, goBack, openApp, openTab, pressButton } from './support/actions';
 import { getResult, openCalculator, toggleItems, typeValues } from './support/calculatorActions';
 import { expect, test } from './support/fixtures';

@@ -3,7 +3,7 @@ import { Profiler } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Path } from 'react-native-svg';
 import { ThemeProvider } from '../../../components';
-import { content } from '../../../test/shippedContent';
+import { content } from '../../../test/support/shippedContent';
 import { AppStateContext } from '../../hooks/appState';
 import { getById } from '../../services/content/getById';
 import { IllustrationCard } from './IllustrationCard';

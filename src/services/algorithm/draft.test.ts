@@ -1,5 +1,5 @@
-import { createMemoryStorage } from '../../../test/memoryStorage';
-import { content } from '../../../test/shippedContent';
+import { createMemoryStorage } from '../../../test/support/memoryStorage';
+import { content } from '../../../test/support/shippedContent';
 import { getById } from '../content/getById';
 import { getRunKey } from '../history/recordKeys';
 import { readDraft, writeDraft } from './draft';

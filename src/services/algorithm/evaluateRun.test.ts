@@ -1,5 +1,5 @@
 import { evaluateAnswers, evaluateShockScan, listProfileIds } from '../../../test/clinical/answers';
-import { content } from '../../../test/shippedContent';
+import { content } from '../../../test/support/shippedContent';
 import { listSteps } from './listSteps';
 
 describe.each(content.algorithms)('$id with every answer Indeterminate', (algorithm) => {

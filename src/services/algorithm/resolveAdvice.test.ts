@@ -1,4 +1,4 @@
-import { editContent } from '../../../test/shippedContent';
+import { editContent } from '../../../test/support/shippedContent';
 import { resolveAdvice } from './resolveAdvice';
 
 const content = editContent((copy) => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { buildCalculation } from '../../../test/recordBuilders';
-import { content } from '../../../test/shippedContent';
+import { buildCalculation } from '../../../test/support/recordBuilders';
+import { content } from '../../../test/support/shippedContent';
 import { getById } from '../content/getById';
 import { evaluateRun } from './evaluateRun';
 import { getCurrentStep, listSteps } from './listSteps';

@@ -1,4 +1,4 @@
-import { getMeasurementCalculator, requireResult } from '../../../test/calculatorForms';
+import { getMeasurementCalculator, requireResult } from '../../../test/support/calculatorForms';
 import { buildGauge } from './buildGauge';
 
 function buildResultGauge(calculatorId: string, texts: string[]) {

@@ -2,8 +2,8 @@ import {
   evaluateTexts,
   getMeasurementCalculator,
   requireResult,
-} from '../../../test/calculatorForms';
-import { editContent } from '../../../test/shippedContent';
+} from '../../../test/support/calculatorForms';
+import { editContent } from '../../../test/support/shippedContent';
 import type { Calculation } from './calculation';
 import { formatValue } from './quantity';
 

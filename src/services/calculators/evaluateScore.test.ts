@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { getScoreCalculator } from '../../../test/calculatorForms';
-import { content } from '../../../test/shippedContent';
+import { getScoreCalculator } from '../../../test/support/calculatorForms';
+import { content } from '../../../test/support/shippedContent';
 import { evaluateScore, toggleScoreItem } from './evaluateScore';
 
 const calculator = getScoreCalculator();

@@ -1,4 +1,4 @@
-import { evaluateTexts, getMeasurementCalculator } from '../../../test/calculatorForms';
+import { evaluateTexts, getMeasurementCalculator } from '../../../test/support/calculatorForms';
 import { evaluateMeasurement } from './evaluateMeasurement';
 import { setEntryText, type MeasurementForm } from './measurementForm';
 

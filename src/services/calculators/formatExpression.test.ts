@@ -1,4 +1,4 @@
-import { getMeasurementCalculator, requireResult } from '../../../test/calculatorForms';
+import { getMeasurementCalculator, requireResult } from '../../../test/support/calculatorForms';
 import { formatExpression } from './formatExpression';
 
 test.each([

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { evaluateTexts, requireResult } from '../../../test/calculatorForms';
-import { content } from '../../../test/shippedContent';
+import { evaluateTexts, requireResult } from '../../../test/support/calculatorForms';
+import { content } from '../../../test/support/shippedContent';
 import { meetsConditions } from './classifyResult';
 import { FORMULAS } from './formulas';
 import { roundDecimal } from './roundDecimal';

@@ -1,4 +1,4 @@
-import { getMeasurementCalculator } from '../../../test/calculatorForms';
+import { getMeasurementCalculator } from '../../../test/support/calculatorForms';
 import { formatSeconds, getLegRaiseTimer } from './legRaiseTimer';
 import { findMode } from './measurementForm';
 

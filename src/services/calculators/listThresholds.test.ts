@@ -1,5 +1,5 @@
-import { getMeasurementCalculator } from '../../../test/calculatorForms';
-import { content } from '../../../test/shippedContent';
+import { getMeasurementCalculator } from '../../../test/support/calculatorForms';
+import { content } from '../../../test/support/shippedContent';
 import { listThresholds } from './listThresholds';
 
 test.each([

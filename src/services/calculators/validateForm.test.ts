@@ -1,5 +1,5 @@
-import { evaluateTexts } from '../../../test/calculatorForms';
-import { content } from '../../../test/shippedContent';
+import { evaluateTexts } from '../../../test/support/calculatorForms';
+import { content } from '../../../test/support/shippedContent';
 
 function listMessages(...args: Parameters<typeof evaluateTexts>) {
   const evaluation = evaluateTexts(...args);

@@ -1,4 +1,9 @@
-import { buildProfile, buildResult, buildRunRecord, buildStep } from '../../../test/recordBuilders';
+import {
+  buildProfile,
+  buildResult,
+  buildRunRecord,
+  buildStep,
+} from '../../../test/support/recordBuilders';
 import { compareFindings, compareProfiles } from './compareFindings';
 import { createPredecessor } from './createRecord';
 

@@ -1,4 +1,4 @@
-import { buildCalculation } from '../../../test/recordBuilders';
+import { buildCalculation } from '../../../test/support/recordBuilders';
 import { compareMeasurements } from './compareMeasurements';
 
 const earlier = buildCalculation();

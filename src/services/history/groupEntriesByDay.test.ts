@@ -1,4 +1,4 @@
-import { buildRunRecord } from '../../../test/recordBuilders';
+import { buildRunRecord } from '../../../test/support/recordBuilders';
 import { groupEntriesByDay } from './groupEntriesByDay';
 import { getRecordKey, type HistoryEntry } from './recordStorage';
 

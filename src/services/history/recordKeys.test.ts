@@ -1,5 +1,5 @@
-import { createMemoryStorage } from '../../../test/memoryStorage';
-import { buildCalculationRecord, buildRunRecord } from '../../../test/recordBuilders';
+import { createMemoryStorage } from '../../../test/support/memoryStorage';
+import { buildCalculationRecord, buildRunRecord } from '../../../test/support/recordBuilders';
 import { getKeyTimestamp, listRecordKeys } from './recordKeys';
 import { getRecordKey } from './recordStorage';
 

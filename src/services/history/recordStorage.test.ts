@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { createMemoryStorage } from '../../../test/memoryStorage';
+import { createMemoryStorage } from '../../../test/support/memoryStorage';
 import {
   buildCalculation,
   buildCalculationRecord,
   buildRunRecord,
-} from '../../../test/recordBuilders';
+} from '../../../test/support/recordBuilders';
 import { getRecordKey, insertRecord, readEntry, updateAnnotation } from './recordStorage';
 
 const record = buildRunRecord({ label: 'Bed 4', note: 'First scan' });

@@ -1,4 +1,4 @@
-import { playCase, startAttempt } from '../../../test/practiceAttempts';
+import { playCase, startAttempt } from '../../../test/support/practiceAttempts';
 import {
   answerQuestion,
   calculateScore,

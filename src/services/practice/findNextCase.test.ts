@@ -1,4 +1,4 @@
-import { getCase } from '../../../test/practiceAttempts';
+import { getCase } from '../../../test/support/practiceAttempts';
 import { findNextCase } from './findNextCase';
 
 const cases = ['first', 'second', 'third'].map((id) => ({ ...getCase('clinic'), id }));

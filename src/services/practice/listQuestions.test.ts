@@ -1,4 +1,4 @@
-import { getQuestion } from '../../../test/practiceAttempts';
+import { getQuestion } from '../../../test/support/practiceAttempts';
 
 test('every apical step of a case shows the same heart', () => {
   const illustrationIds = ['left_ventricle', 'valves', 'right_ventricle', 'pericardium'].map(

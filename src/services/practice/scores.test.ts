@@ -1,4 +1,4 @@
-import { createMemoryStorage } from '../../../test/memoryStorage';
+import { createMemoryStorage } from '../../../test/support/memoryStorage';
 import { readScores, writeScores } from './scores';
 
 const SCORE = { correctCount: 9, questionCount: 11 };

@@ -1,4 +1,4 @@
-import { content } from '../../../test/shippedContent';
+import { content } from '../../../test/support/shippedContent';
 import { findTerms } from './findTerms';
 
 const findLabels = (...texts) => findTerms(content, texts).map((match) => match.label);

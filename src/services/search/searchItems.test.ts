@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { content } from '../../../test/shippedContent';
+import { content } from '../../../test/support/shippedContent';
 import { getGlossaryIndex, getProfileIndex } from './contentIndexes';
 import { searchItems } from './searchItems';
 

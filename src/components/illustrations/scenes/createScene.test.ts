@@ -1,6 +1,6 @@
 import { readdirSync, statSync } from 'node:fs';
-import { listLayers, PHASES } from '../../../../test/sceneGeometry';
-import { content } from '../../../../test/shippedContent';
+import { listLayers, PHASES } from '../../../../test/support/sceneGeometry';
+import { content } from '../../../../test/support/shippedContent';
 import { isMoving } from '../drawing/scene';
 import { getContours, getLayerFrame } from '../rendering/sampleLayer';
 import { createScene } from './createScene';

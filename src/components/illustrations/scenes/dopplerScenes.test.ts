@@ -1,5 +1,5 @@
-import { getBounds, getLayerContours, measureArea } from '../../../../test/sceneGeometry';
-import { content } from '../../../../test/shippedContent';
+import { getBounds, getLayerContours, measureArea } from '../../../../test/support/sceneGeometry';
+import { content } from '../../../../test/support/shippedContent';
 import { getById } from '../../../services/content/getById';
 import { UNITS_PER_CM_PER_SECOND, UNITS_PER_SECOND } from './outflowDopplerScene';
 

@@ -3,7 +3,7 @@ import {
   getLayerContours,
   getParameters,
   measureArea,
-} from '../../../../test/sceneGeometry';
+} from '../../../../test/support/sceneGeometry';
 import { createScene } from './createScene';
 
 /** Returns the fraction of its area that a vessel keeps in the still form, under full pressure. */

@@ -7,8 +7,8 @@ import {
   measureDistance,
   measureGap,
   PHASES,
-} from '../../../../test/sceneGeometry';
-import { content } from '../../../../test/shippedContent';
+} from '../../../../test/support/sceneGeometry';
+import { content } from '../../../../test/support/shippedContent';
 import { SECTOR_FIELD } from '../drawing/fields';
 import { EARLY_DIASTOLE, END_INSPIRATION, END_SYSTOLE, MID_SYSTOLE } from '../drawing/timing';
 import { createPoseGetter } from './apicalImage';

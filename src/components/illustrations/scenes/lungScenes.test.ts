@@ -5,8 +5,8 @@ import {
   getParameters,
   measureDistance,
   PHASES,
-} from '../../../../test/sceneGeometry';
-import { content } from '../../../../test/shippedContent';
+} from '../../../../test/support/sceneGeometry';
+import { content } from '../../../../test/support/shippedContent';
 import { CONVEX_FIELD } from '../drawing/fields';
 import { isMoving } from '../drawing/scene';
 import { END_INSPIRATION } from '../drawing/timing';

@@ -2,8 +2,8 @@ import {
   getShockOption,
   getShockRule,
   getShockStep,
-} from '../../../../test/clinical/contentAccessors';
-import { content, editContent } from '../../../../test/shippedContent';
+} from '../../../../test/support/contentAccessors';
+import { content, editContent } from '../../../../test/support/shippedContent';
 import type { Content } from '../contentSchema';
 import { getById } from '../getById';
 import { checkAlgorithmContent } from './checkAlgorithmContent';

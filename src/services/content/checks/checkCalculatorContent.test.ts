@@ -1,5 +1,8 @@
-import { getMeasurementCalculator, getScoreCalculator } from '../../../../test/calculatorForms';
-import { editContent } from '../../../../test/shippedContent';
+import {
+  getMeasurementCalculator,
+  getScoreCalculator,
+} from '../../../../test/support/calculatorForms';
+import { editContent } from '../../../../test/support/shippedContent';
 import type { Content } from '../contentSchema';
 import { checkCalculatorContent } from './checkCalculatorContent';
 

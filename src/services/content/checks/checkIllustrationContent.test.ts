@@ -1,4 +1,4 @@
-import { content, editContent } from '../../../../test/shippedContent';
+import { content, editContent } from '../../../../test/support/shippedContent';
 import { getById } from '../getById';
 import { loadContent } from '../loadContent';
 

@@ -1,5 +1,5 @@
-import { getCase } from '../../../../test/practiceAttempts';
-import { editContent } from '../../../../test/shippedContent';
+import { getCase } from '../../../../test/support/practiceAttempts';
+import { editContent } from '../../../../test/support/shippedContent';
 import type { PracticeCase } from '../schemas/practiceCaseSchema';
 import { checkPracticeContent } from './checkPracticeContent';
 

@@ -1,4 +1,4 @@
-import { editContent } from '../../../../test/shippedContent';
+import { editContent } from '../../../../test/support/shippedContent';
 import { checkReferenceContent } from './checkReferenceContent';
 
 const checkEdit = (edit) => checkReferenceContent(editContent(edit));

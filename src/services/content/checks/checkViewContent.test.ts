@@ -1,4 +1,4 @@
-import { editContent } from '../../../../test/shippedContent';
+import { editContent } from '../../../../test/support/shippedContent';
 import { loadContent } from '../loadContent';
 
 test('a duplicate view id is invalid', () => {

@@ -1,6 +1,10 @@
-import { getById } from '../src/services/content/getById';
-import { answerQuestion, createAttempt, goToNextQuestion } from '../src/services/practice/attempt';
-import { listQuestions } from '../src/services/practice/listQuestions';
+import { getById } from '../../src/services/content/getById';
+import {
+  answerQuestion,
+  createAttempt,
+  goToNextQuestion,
+} from '../../src/services/practice/attempt';
+import { listQuestions } from '../../src/services/practice/listQuestions';
 import { content } from './shippedContent';
 
 export function getCase(caseId: string, source = content) {

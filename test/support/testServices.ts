@@ -1,7 +1,11 @@
 import { v7 as createUuidV7 } from 'uuid';
-import { rawContent } from '../assets/content';
-import type { AppServices } from '../src/services/device/appServices';
-import { DEFAULT_SETTINGS, writeSettings, type Settings } from '../src/services/settings/settings';
+import { rawContent } from '../../assets/content';
+import type { AppServices } from '../../src/services/device/appServices';
+import {
+  DEFAULT_SETTINGS,
+  writeSettings,
+  type Settings,
+} from '../../src/services/settings/settings';
 import { createMemoryStorage } from './memoryStorage';
 import { content } from './shippedContent';
 

@@ -1,7 +1,7 @@
-import type { Contour, Scene } from '../src/components/illustrations/drawing/scene';
-import { getContours } from '../src/components/illustrations/rendering/sampleLayer';
-import { createScene } from '../src/components/illustrations/scenes/createScene';
-import { getById } from '../src/services/content/getById';
+import type { Contour, Scene } from '../../src/components/illustrations/drawing/scene';
+import { getContours } from '../../src/components/illustrations/rendering/sampleLayer';
+import { createScene } from '../../src/components/illustrations/scenes/createScene';
+import { getById } from '../../src/services/content/getById';
 import { content } from './shippedContent';
 
 export const PHASES = Array.from({ length: 40 }, (_value, index) => index / 40);

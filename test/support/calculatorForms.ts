@@ -1,7 +1,7 @@
-import { evaluateMeasurement } from '../src/services/calculators/evaluateMeasurement';
-import { createForm } from '../src/services/calculators/measurementForm';
-import type { DiameterUnit } from '../src/services/calculators/quantity';
-import { getById } from '../src/services/content/getById';
+import { evaluateMeasurement } from '../../src/services/calculators/evaluateMeasurement';
+import { createForm } from '../../src/services/calculators/measurementForm';
+import type { DiameterUnit } from '../../src/services/calculators/quantity';
+import { getById } from '../../src/services/content/getById';
 import { content } from './shippedContent';
 
 interface FormOptions {

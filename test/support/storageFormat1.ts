@@ -1,4 +1,4 @@
-import records from './fixtures/storageFormat1.json';
+import records from '../fixtures/storageFormat1.json';
 import { createMemoryStorage } from './memoryStorage';
 
 /**

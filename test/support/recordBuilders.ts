@@ -1,7 +1,7 @@
 import { v7 as createUuidV7 } from 'uuid';
-import type { ResultProfile, ResultStep, RunResult } from '../src/services/algorithm/runResult';
-import type { Calculation } from '../src/services/calculators/calculation';
-import type { CalculationRecord, RunRecord } from '../src/services/history/historyRecord';
+import type { ResultProfile, ResultStep, RunResult } from '../../src/services/algorithm/runResult';
+import type { Calculation } from '../../src/services/calculators/calculation';
+import type { CalculationRecord, RunRecord } from '../../src/services/history/historyRecord';
 
 const RECORDED_AT = '2027-01-10T03:12:00.000Z';
 

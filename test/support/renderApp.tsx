@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { App } from '../src/App';
+import { App } from '../../src/App';
 import { createTestServices, type TestServices } from './testServices';
 
 export async function advanceTime(durationMs: number) {

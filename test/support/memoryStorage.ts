@@ -1,4 +1,4 @@
-import type { Storage } from '../src/services/storage/storage';
+import type { Storage } from '../../src/services/storage/storage';
 
 interface MemoryStorage extends Storage {
   /** While true, `set`, `delete` and `clear` throw and change nothing. */

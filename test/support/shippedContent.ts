@@ -1,5 +1,5 @@
-import { rawContent } from '../assets/content';
-import { requireContent } from '../src/services/content/loadContent';
+import { rawContent } from '../../assets/content';
+import { requireContent } from '../../src/services/content/loadContent';
 
 export const content = requireContent(rawContent);
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { HistoryRecord } from '../src/services/history/historyRecord';
-import { insertRecord } from '../src/services/history/recordStorage';
+import type { HistoryRecord } from '../../src/services/history/historyRecord';
+import { insertRecord } from '../../src/services/history/recordStorage';
 import { advanceTime, openTab, pressButton, renderApp } from './renderApp';
 import { createTestServices } from './testServices';
 
