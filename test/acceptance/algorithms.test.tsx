@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import {
+  acceptDisclaimer,
   advanceTime,
   pressButton,
-  pressControl,
   renderApp,
   restartApp,
 } from '../support/renderApp';
@@ -229,8 +229,7 @@ describe('run states', () => {
       copy.manifest.version = '9.0.0';
     });
     await restartApp({ ...services, rawContent });
-    await pressControl('checkbox', 'I am a healthcare professional');
-    await pressButton('Continue');
+    await acceptDisclaimer();
     expect(screen.getByText(/started with content version 1\./)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
   });

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { CheckboxRow } from '../../components';
 import {
+  enterDiameters,
   enterValues,
   getResult,
   launchCalculator,
@@ -19,10 +20,6 @@ const URGENT_CRITERIA = ['Malignant disease', 'Orthopnea', 'Dyspnea'];
 
 function getSaveButton() {
   return screen.getByRole('button', { name: 'Save result' });
-}
-
-function enterDiameters(max: string, min: string) {
-  return enterValues({ 'Maximum diameter': max, 'Minimum diameter': min });
 }
 
 describe('VTI variation', () => {

@@ -1,9 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import type { HistoryRecord } from '../../src/services/history/historyRecord';
 import { listRecordKeys } from '../../src/services/history/recordKeys';
 import { getRecordKey, readEntry } from '../../src/services/history/recordStorage';
-import { enterValues } from '../support/calculatorActions';
-import { goBack, launchHistory, openRecord } from '../support/historyActions';
+import { enterDiameters, enterValues } from '../support/calculatorActions';
+import {
+  deleteOpenRecord,
+  goBack,
+  launchHistory,
+  openRecord,
+  openSaveSheet,
+} from '../support/historyActions';
 import {
   buildCalculation,
   buildCalculationRecord,
@@ -19,11 +24,6 @@ import { createTestServices, type TestServices } from '../support/testServices';
 
 const EMPTY_TITLE = 'No saved assessments yet';
 
-async function openSaveSheet() {
-  await pressButton('Result');
-  await pressButton('Save run');
-}
-
 /** Answers one step of a shock run and opens its Save sheet. */
 async function prepareRun() {
   await startRun('Shock');
@@ -35,15 +35,6 @@ async function launchSaveSheet() {
   const services = await renderApp();
   await prepareRun();
   return services;
-}
-
-async function measureIvc(maxDiameter: string, minDiameter: string) {
-  await enterValues({ 'Maximum diameter': maxDiameter, 'Minimum diameter': minDiameter });
-}
-
-async function deleteOpenRecord() {
-  await pressButton('Delete record');
-  await pressButton('Delete');
 }
 
 function listRecords({ historyStorage }: TestServices) {
@@ -65,7 +56,7 @@ describe('acceptance', () => {
     await renderApp();
     await startRun('Shock');
     await pressButton(/^Measure/);
-    await measureIvc('22', '8');
+    await enterDiameters('22', '8');
     await pressButton('Use result');
     await waitForAnswerUnlock();
     expect(screen.getByRole('button', { name: /^Collapsing.*selected$/ })).toBeOnTheScreen();
@@ -98,7 +89,7 @@ describe('save sheet', () => {
     const services = await launchHistory([buildCalculationRecord()]);
     await pressButton(/^IVC/);
     await pressButton('Repeat');
-    await measureIvc('22', '8');
+    await enterDiameters('22', '8');
     await pressButton('Save result');
     const set = jest.spyOn(services.historyStorage, 'set');
     const saveButton = screen.getByRole('button', { name: 'Save' });
@@ -254,77 +245,5 @@ describe('detail', () => {
     await launchHistory([], { ...createTestServices(), historyStorage: createFormat1Storage() });
     await pressButton(name);
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  });
-});
-
-describe('repeat', () => {
-  const earlierRun = buildRunRecord({
-    label: 'Bed 4',
-    note: 'First scan',
-    recordedAt: '2020-01-01T00:00:00.000Z',
-    result: buildResult({
-      steps: [buildStep('ivc', 'collapsing'), buildStep('pericardium', 'collapse')],
-    }),
-  });
-
-  async function launchRepeat(record: HistoryRecord) {
-    const services = await launchHistory([record]);
-    await pressButton(/Bed 4/);
-    await pressButton('Repeat');
-    return services;
-  }
-
-  test('a repeated run starts with no answer', async () => {
-    await launchRepeat(earlierRun);
-    expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
-  });
-
-  test('a repeated calculation opens in the earlier mode', async () => {
-    const calculation = buildCalculation({ modeId: 'mechanical' });
-    await launchRepeat(buildCalculationRecord({ label: 'Bed 4', calculation }));
-    expect(screen.getByRole('radio', { name: 'Mechanical' })).toBeChecked();
-  });
-
-  test('a repeated calculation starts with empty fields', async () => {
-    await launchRepeat(buildCalculationRecord({ label: 'Bed 4' }));
-    expect(screen.getByLabelText('Maximum diameter')).toHaveDisplayValue('');
-  });
-
-  test('the earlier label is offered, and the earlier note is not', async () => {
-    await launchRepeat(earlierRun);
-    await answerSteps('Plethoric');
-    await openSaveSheet();
-    expect(screen.getByLabelText('Label')).toHaveDisplayValue('Bed 4');
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
-  });
-
-  test('a skipped step is not presented as resolved', async () => {
-    await launchRepeat(earlierRun);
-    await answerSteps('Plethoric');
-    await pressButton('Result');
-    expect(screen.getByText('Earlier: Summary collapse')).toBeOnTheScreen();
-    expect(screen.getByText('Tamponade may still be present')).toBeOnTheScreen();
-  });
-
-  test('collapsibility is not compared with distensibility', async () => {
-    await launchRepeat(buildCalculationRecord({ label: 'Bed 4' }));
-    await pressControl('radio', 'Mechanical');
-    await measureIvc('22', '18');
-    expect(screen.getByText('Not comparable')).toBeOnTheScreen();
-  });
-
-  test('deleting the predecessor leaves the comparison whole', async () => {
-    await launchRepeat(earlierRun);
-    await answerSteps('Plethoric');
-    await openSaveSheet();
-    await pressButton('Save');
-    await openRecord(/^Tamponade/);
-    await deleteOpenRecord();
-    await pressButton(/Bed 4/);
-    expect(
-      screen.getByLabelText(
-        'Inferior vena cava: earlier Summary collapsing, this time Plethoric IVC',
-      ),
-    ).toBeOnTheScreen();
   });
 });

@@ -1,14 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { acceptDisclaimer, pressButton, renderApp, restartApp } from '../support/renderApp';
 import { editContent } from '../support/shippedContent';
 import { createFreshServices, createTestServices } from '../support/testServices';
 
 const CHECKBOX_LABEL = 'I am a healthcare professional';
-
-async function acceptDisclaimer() {
-  await pressControl('checkbox', CHECKBOX_LABEL);
-  await pressButton('Continue');
-}
 
 describe('disclaimer', () => {
   test('acceptance check 1: it cannot be passed until the box is checked', async () => {

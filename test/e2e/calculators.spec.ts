@@ -1,11 +1,5 @@
-import { getButton, openApp, openTab, pressButton } from './support/actions';
-import {
-  getField,
-  getResult,
-  openCalculator,
-  toggleItems,
-  typeValues,
-} from './support/calculatorActions';
+import { getButton, getField, openApp, openTab, pressButton } from './support/actions';
+import { getResult, openCalculator, toggleItems, typeValues } from './support/calculatorActions';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ page }) => openApp(page));

@@ -1,12 +1,6 @@
 import type { Page } from '@playwright/test';
-import { openApp, openTab, pressButton } from './support/actions';
-import {
-  getField,
-  getResult,
-  openCalculator,
-  toggleItems,
-  typeValues,
-} from './support/calculatorActions';
+import { getField, openApp, openTab, pressButton } from './support/actions';
+import { getResult, openCalculator, toggleItems, typeValues } from './support/calculatorActions';
 import { expect, test } from './support/fixtures';
 import { openRecord } from './support/historyActions';
 import { answerSteps, startRun } from './support/runActions';

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { CALCULATOR_EXAMPLES } from '../support/calculatorExamples';
 import { CARDIAC_OUTPUT_ROWS } from '../support/cardiacOutputRows';
-import { getButton, goBack, openApp, openTab, pressButton } from './support/actions';
+import { getButton, goBack, openApp, openTab, pressButton, selectOption } from './support/actions';
 import { getResult, openCalculator, toggleItems, typeValues } from './support/calculatorActions';
 import { expect, test } from './support/fixtures';
-import { enterQuery, selectOption } from './support/referenceActions';
+import { enterQuery } from './support/referenceActions';
 import { answerSteps, startRun } from './support/runActions';
 
 const TAPSE_DEFINITION = /^How far the lateral tricuspid annulus moves/;

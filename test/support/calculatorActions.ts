@@ -34,3 +34,7 @@ export async function saveResult({ historyStorage }: TestServices) {
     .map((key) => historyStorage.get(key))
     .join();
 }
+
+export async function enterDiameters(maxText: string, minText: string) {
+  await enterValues({ 'Maximum diameter': maxText, 'Minimum diameter': minText });
+}

@@ -25,3 +25,13 @@ export async function goBack() {
   });
   await advanceTime(0);
 }
+
+export async function openSaveSheet() {
+  await pressButton('Result');
+  await pressButton('Save run');
+}
+
+export async function deleteOpenRecord() {
+  await pressButton('Delete record');
+  await pressButton('Delete');
+}

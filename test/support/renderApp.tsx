@@ -22,10 +22,7 @@ export async function restartApp(services: TestServices) {
   await renderApp(services);
 }
 
-export async function pressControl(
-  role: 'button' | 'checkbox' | 'radio' | 'link',
-  name: string | RegExp,
-) {
+export async function pressControl(role: 'button' | 'checkbox' | 'radio', name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(0);
 }
@@ -37,4 +34,9 @@ export async function pressButton(name: string | RegExp) {
 export async function openTab(name: string) {
   fireEvent.press(screen.getByLabelText(name));
   await advanceTime(0);
+}
+
+export async function acceptDisclaimer() {
+  await pressControl('checkbox', 'I am a healthcare professional');
+  await pressButton('Continue');
 }

@@ -14,8 +14,12 @@ export async function pressButton(page: Page, name: string | RegExp) {
   await getButton(page, name).click();
 }
 
+export function getTab(page: Page, name: string) {
+  return page.getByRole('tab', { name, exact: true });
+}
+
 export async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name, exact: true }).click();
+  await getTab(page, name).click();
 }
 
 /** Presses the back control of the navigation bar. */
@@ -25,4 +29,12 @@ export async function goBack(page: Page) {
     .filter({ visible: true })
     .last()
     .click();
+}
+
+export async function selectOption(page: Page, name: string | RegExp) {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+export function getField(page: Page, label: string) {
+  return page.getByRole('textbox', { name: label, exact: true });
 }

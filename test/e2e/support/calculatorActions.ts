@@ -1,13 +1,9 @@
 import type { Page } from '@playwright/test';
-import { openTab, pressButton } from './actions';
+import { getField, openTab, pressButton } from './actions';
 
 export async function openCalculator(page: Page, name: string) {
   await openTab(page, 'Calculators');
   await pressButton(page, new RegExp(`^${name}`));
-}
-
-export function getField(page: Page, label: string) {
-  return page.getByRole('textbox', { name: label, exact: true });
 }
 
 /** Replaces the text of each field, key by key. */

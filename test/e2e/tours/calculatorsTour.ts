@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { goBack, openApp, openTab, pressButton } from '../support/actions';
+import { goBack, openApp, openTab, pressButton, selectOption } from '../support/actions';
 import { openCalculator, toggleItems, typeValues } from '../support/calculatorActions';
 import { startRun } from '../support/runActions';
 import type { Tour } from '../support/tour';
@@ -51,7 +51,7 @@ const visitIvc: Tour = async (page, capture) => {
   await enterValues(page, { 'Maximum diameter': '2.5', 'Minimum diameter': '2.3' });
   await capture('ivc-unit-question');
   await pressButton(page, 'Use 25 and 23 mm');
-  await page.getByRole('radio', { name: 'Mechanical' }).click();
+  await selectOption(page, 'Mechanical');
   await capture('ivc-mechanical');
   await goBack(page);
 };

@@ -1,4 +1,4 @@
-import { goBack, openApp, openTab, pressButton } from '../support/actions';
+import { getField, goBack, openApp, openTab, pressButton, selectOption } from '../support/actions';
 import { typeValues } from '../support/calculatorActions';
 import { openRecord } from '../support/historyActions';
 import { answerSteps } from '../support/runActions';
@@ -12,7 +12,7 @@ const visitList: Tour = async (page, capture) => {
   await openApp(page, 'sample-history');
   await openTab(page, 'History');
   await capture('list');
-  await page.getByRole('radio', { name: 'RVSP' }).click();
+  await selectOption(page, 'RVSP');
   await capture('no-match');
   await pressButton(page, 'Show all');
 };
@@ -37,7 +37,7 @@ const visitDetails: Tour = async (page, capture) => {
 
 const visitRepeats: Tour = async (page, capture) => {
   await pressButton(page, 'Repeat');
-  await page.getByRole('radio', { name: 'Mechanical' }).click();
+  await selectOption(page, 'Mechanical');
   await typeValues(page, { 'Maximum diameter': '22', 'Minimum diameter': '18' });
   await page.getByText('Not comparable').scrollIntoViewIfNeeded();
   await capture('repeat-not-comparable');
@@ -60,11 +60,9 @@ const visitEditor: Tour = async (page, capture) => {
   await openRecord(page, /^Tamponade Shock/);
   await pressButton(page, 'Edit');
   await capture('edit');
-  await page
-    .getByLabel('Label', { exact: true })
-    .fill('Bed 4, second bay, next to the north window');
+  await getField(page, 'Label').fill('Bed 4, second bay, next to the north window');
   await capture('edit-too-long');
-  await page.getByLabel('Label', { exact: true }).fill('Bed 5');
+  await getField(page, 'Label').fill('Bed 5');
   await pressButton(page, 'Close');
   await capture('edit-discard');
   await pressButton(page, 'Keep editing');

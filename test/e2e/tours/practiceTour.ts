@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
-import { openApp, pressButton } from '../support/actions';
+import { openApp, pressButton, selectOption } from '../support/actions';
 import { answerQuestions, goToNextQuestion, openCase } from '../support/practiceActions';
 import { answerSteps } from '../support/runActions';
-import type { Tour } from '../support/tour';
-
-type Capture = Parameters<Tour>[1];
+import type { Capture, Tour } from '../support/tour';
 
 async function playShockCaseWithMistakes(page: Page, capture: Capture) {
   await openCase(page, 'Brought over from the clinic');
@@ -47,9 +45,9 @@ async function playShockCaseWithMistakes(page: Page, capture: Capture) {
   await capture('16-first-action-incorrect');
   await goToNextQuestion(page);
   await capture('17-debrief');
-  await page.getByRole('radio', { name: 'App’s result' }).click();
+  await selectOption(page, 'App’s result');
   await capture('18-debrief-result');
-  await page.getByRole('radio', { name: 'Profile' }).click();
+  await selectOption(page, 'Profile');
   await capture('19-debrief-profile');
 }
 

@@ -1,10 +1,8 @@
 import type { Page } from '@playwright/test';
-import { goBack, openApp, openTab, pressButton } from '../support/actions';
-import { enterQuery, selectOption } from '../support/referenceActions';
+import { goBack, openApp, openTab, pressButton, selectOption } from '../support/actions';
+import { enterQuery } from '../support/referenceActions';
 import { answerSteps, dismissAlert, jumpToBlock, startRun } from '../support/runActions';
-import type { Tour } from '../support/tour';
-
-type Capture = Parameters<Tour>[1];
+import type { Capture, Tour } from '../support/tour';
 
 async function closeSheet(page: Page) {
   await page.getByRole('button', { name: 'Close' }).last().click();
