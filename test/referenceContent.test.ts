@@ -48,7 +48,7 @@ describe('the normal values', () => {
     expect(normalValues.length).toBeGreaterThanOrEqual(28);
   });
 
-  test('say so in the note when a range is convention', () => {
+  test('have a note on each range whose source is convention', () => {
     const labeledValues = normalValues.filter(({ note }) => note?.includes('not from a guideline'));
     expect(labeledValues).toEqual(normalValues.filter(({ sourceId }) => sourceId === 'convention'));
   });

@@ -95,11 +95,17 @@ describe('step', () => {
     expect(screen.getByText(VTI_PROMPT)).toBeOnTheScreen();
   });
 
-  test('Back keeps the answer, and Next advances again', async () => {
+  test('Back keeps the answer', async () => {
     await launchRun();
     await answerSteps('Plethoric');
     await pressButton('Back');
     expect(screen.getByRole('button', { name: /^Plethoric.*selected$/ })).toBeOnTheScreen();
+  });
+
+  test('Next advances from an answered step', async () => {
+    await launchRun();
+    await answerSteps('Plethoric');
+    await pressButton('Back');
     await pressButton('Next');
     expect(screen.getByText(VTI_PROMPT)).toBeOnTheScreen();
   });
@@ -126,7 +132,7 @@ describe('step', () => {
     expect(moveAccessibilityFocus).toHaveBeenCalledTimes(1);
   });
 
-  test('a failing draft write shows one toast and does not block answers', async () => {
+  test('consecutive failed draft writes show one toast', async () => {
     const { historyStorage } = await launchRun();
     historyStorage.isWriteFailing = true;
     await answerSteps('Plethoric');
@@ -135,7 +141,13 @@ describe('step', () => {
     await advanceTime(10_000);
     await answerSteps('Preserved');
     expect(screen.queryByText(/Progress could not be stored/)).toBeNull();
-    expect(screen.getByText('Is there free fluid or an aneurysm?')).toBeOnTheScreen();
+  });
+
+  test('a failed draft write does not block an answer', async () => {
+    const { historyStorage } = await launchRun();
+    historyStorage.isWriteFailing = true;
+    await answerSteps('Plethoric');
+    expect(screen.getByText(VTI_PROMPT)).toBeOnTheScreen();
   });
 
   if (Platform.OS === 'android') {
@@ -186,7 +198,7 @@ describe('run states', () => {
     expect(screen.getByText(VTI_PROMPT)).toBeOnTheScreen();
   });
 
-  test('an early look at the result leaves the run resumable', async () => {
+  test('opening the result early leaves the run resumable', async () => {
     const services = await launchRun();
     await answerSteps('Plethoric');
     await pressButton('Result');
@@ -209,13 +221,19 @@ describe('run states', () => {
     expect(screen.getByText(/^Pleural fluid · started/)).toBeOnTheScreen();
   });
 
-  test('a new run asks before it discards answers', async () => {
+  test('canceling a new run keeps the unsaved one', async () => {
     await launchRun();
     await answerSteps('Plethoric');
     await pressButton('Leave run');
     await startRun('Dyspnea');
     await pressButton('Cancel');
     expect(screen.getByText('Shock in progress')).toBeOnTheScreen();
+  });
+
+  test('confirming a new run replaces the unsaved one', async () => {
+    await launchRun();
+    await answerSteps('Plethoric');
+    await pressButton('Leave run');
 
     await startRun('Dyspnea');
     await pressButton('Discard and start');
@@ -234,7 +252,7 @@ describe('run states', () => {
     expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
   });
 
-  test('a render error shows a way back, and the run survives', async () => {
+  test('the run can be resumed after a render error', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
     const { moveAccessibilityFocus } = await launchRun();
     moveAccessibilityFocus.mockImplementationOnce(() => {

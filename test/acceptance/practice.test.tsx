@@ -77,7 +77,7 @@ describe('a step', () => {
     expect(screen.getByText('Not quite')).toBeOnTheScreen();
   });
 
-  test('has the presentation one tap away', async () => {
+  test('opens the presentation from the Patient button', async () => {
     await launchCase();
     await pressButton('Patient');
     expect(screen.getByText(CASE.presentation)).toBeOnTheScreen();
@@ -142,17 +142,20 @@ describe('a finished case', () => {
     expect(screen.getByText('13 of 13')).toBeOnTheScreen();
   });
 
-  test('shows its result and its profile with no link to a calculator or to Save', async () => {
-    const linkName = /Save|Management|Tamponade score|IVC collapsibility/;
-    await launchCase();
-    await finishCase();
-    await pressControl('radio', 'App’s result');
-    expect(screen.getByText('Most likely')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: linkName })).toBeNull();
-    await pressControl('radio', 'Profile');
-    expect(screen.getByText('Suggested management')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: linkName })).toBeNull();
-  });
+  test.each([
+    ['App’s result', 'Most likely'],
+    ['Profile', 'Suggested management'],
+  ])(
+    'shows its "%s" section with no link to a calculator or to Save',
+    async (sectionName, expectedText) => {
+      const linkName = /Save|Management|Tamponade score|IVC collapsibility/;
+      await launchCase();
+      await finishCase();
+      await pressControl('radio', sectionName);
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+      expect(screen.queryByRole('button', { name: linkName })).toBeNull();
+    },
+  );
 
   test('restarts from its presentation with no answers', async () => {
     await launchCase();

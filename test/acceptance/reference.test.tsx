@@ -35,7 +35,7 @@ describe('glossary', () => {
     expect(screen.queryByText(TAPSE_DEFINITION)).toBeNull();
   });
 
-  test('a query without a match says so', async () => {
+  test('a query without a match shows the no-match state', async () => {
     await enterQuery('(*\\');
     expect(screen.getByRole('heading', { name: 'No matches' })).toBeVisible();
   });
@@ -133,7 +133,7 @@ describe('during a run', () => {
     await pressButton('Management of LVOT obstruction');
   }
 
-  test('a term opens over the step with no way to its calculator', async () => {
+  test('a term opens over the step without a link to its calculator', async () => {
     await pressButton('How to scan');
     await pressButton('Define IVC');
     expect(screen.getByText(/^The vein that runs behind the liver/)).toBeOnTheScreen();

@@ -72,7 +72,7 @@ test('collapsibility is not compared with distensibility', async () => {
   expect(screen.getByText('Not comparable')).toBeOnTheScreen();
 });
 
-test('deleting the predecessor leaves the comparison whole', async () => {
+test('deleting the predecessor does not change the comparison', async () => {
   await launchRepeat(earlierRun);
   await answerSteps('Plethoric');
   await openSaveSheet();

@@ -65,11 +65,15 @@ test('a possible profile has no first actions or contraindications', () => {
   expect(tamponade).toMatchObject({ firstActions: [], contraindications: [] });
 });
 
-test('a possible profile names its unassessed step and is not listed twice', () => {
+test('a possible profile names its unassessed step', () => {
   const result = evaluateShockScan({ ivc: 'plethoric', pericardium: 'indeterminate' });
   expect(result.possible[0].unassessedSteps).toEqual([
     { nodeId: 'pericardium', title: 'Pericardium' },
   ]);
+});
+
+test('a possible profile with an unassessed step is not also listed as not excluded', () => {
+  const result = evaluateShockScan({ ivc: 'plethoric', pericardium: 'indeterminate' });
   expect(listProfileIds(result.notExcluded)).toEqual([]);
 });
 

@@ -84,7 +84,7 @@ describe('linkCalculation', () => {
     });
   });
 
-  test('another answer chosen by hand unlinks the calculation', () => {
+  test('selecting another answer unlinks the calculation', () => {
     const run = linkCalculation(shock, buildRun({}), collapsingIvc);
     expect(answerStep(shock, run, 'ivc', 'plethoric').calculations).toEqual([]);
   });

@@ -19,7 +19,10 @@ test('omits the score of a case that the content no longer has', () => {
 
 test.each([
   ['truncated JSON', '{"schemaVersion":1,"scores'],
-  ['an unknown schemaVersion', '{"schemaVersion":2,"scoresByCaseId":{}}'],
+  [
+    'an unknown schemaVersion',
+    '{"schemaVersion":2,"scoresByCaseId":{"clinic":{"correctCount":1,"questionCount":2}}}',
+  ],
   [
     'more correct answers than questions',
     '{"schemaVersion":1,"scoresByCaseId":{"clinic":{"correctCount":3,"questionCount":2}}}',
