@@ -62,5 +62,5 @@ test('with Reduce Motion, a step starts still', async ({ page }) => {
   await openApp(page);
   await startRun(page, 'Dyspnea');
   await expect(getButton(page, 'Play illustration')).toBeVisible();
-  expect(await detectMotion(page)).toBe(false);
+  await expectMotion(page, false);
 });
