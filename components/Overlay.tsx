@@ -3,6 +3,7 @@ import { Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { useColors } from './theme/ThemeProvider';
 import { ToastHost } from './Toast';
 import { useEntryProgress } from './useEntryProgress';
@@ -53,6 +54,7 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
       <ToastHost />
     </Modal>
   );

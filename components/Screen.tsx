@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { CONTENT_COLUMN_STYLE, SCREEN_PADDING } from './theme/metrics';
 import { useColors } from './theme/ThemeProvider';
 
@@ -66,6 +67,7 @@ export function Screen({
       ]}
     >
       <View style={styles.footerContent}>{footer}</View>
+      <DoubleTapGuard />
     </View>
   ) : null;
 

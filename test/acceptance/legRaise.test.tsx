@@ -51,6 +51,13 @@ describe('guided leg raise', () => {
     expect(await saveResult(services)).toMatch(/Entered 2:10 after.*late trace/);
   });
 
+  test('a late entry stays flagged after the guide is left', async () => {
+    await returnFromBackground(130_000);
+    await enterValues({ 'Post-challenge VTI': '18.5' });
+    await pressButton('Exit');
+    expect(await saveResult(services)).toMatch(/late trace/);
+  });
+
   test('an entry in time is not flagged later', async () => {
     await returnFromBackground(65_000);
     await enterValues({ 'Post-challenge VTI': '20.5' });

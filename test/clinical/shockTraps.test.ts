@@ -199,3 +199,43 @@ test('absent sliding raises a time-critical alert before its follow-up is answer
   const { alerts } = evaluateAnswers('shock', { lung_sliding: 'absent' });
   expect(alerts).toMatchObject([{ id: 'sliding_absent_in_shock', severity: 'critical' }]);
 });
+
+test('a variable IVC does not bring back the fluid bolus in RV failure', () => {
+  const result = evaluateShockScan({ ivc: 'collapsing', right_ventricle: 'abnormal' });
+  expect(readManagement(result, 'rv_failure').shown).not.toMatch('500 mL');
+});
+
+test.each([
+  ['effusion', false],
+  ['collapse', true],
+])(
+  'with an abnormal RV and pericardium "%s", pericardiocentesis is advised: %s',
+  (pericardium, isAdvised) => {
+    const result = evaluateShockScan({
+      ivc: 'plethoric',
+      right_ventricle: 'abnormal',
+      pericardium,
+    });
+    expect(readManagement(result, 'tamponade').shown.includes('pericardiocentesis')).toBe(
+      isAdvised,
+    );
+  },
+);
+
+test.each([
+  { valves: 'present' },
+  { left_ventricle: 'reduced' },
+  { lung_sliding: 'absent', absent_sliding: 'lung_point' },
+])('lysis is withheld when %j can explain an abnormal RV', (answers) => {
+  const result = evaluateShockScan({ right_ventricle: 'abnormal', ...answers });
+  expect(readManagement(result, 'rv_failure').shown).not.toMatch('reperfuse');
+});
+
+test('tamponade with a valve lesion still allows drainage once surgical causes are implausible', () => {
+  const result = evaluateShockScan({ valves: 'present', pericardium: 'collapse' });
+  expect(readManagement(result, 'tamponade').withheld).toMatch('do not delay draining');
+});
+
+test('vasoplegia by exclusion warns of bradycardia', () => {
+  expect(evaluateShockScan({ lvot_vti: 'preserved' }).notes.join()).toMatch(/brady|slow/i);
+});

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ruler from 'lucide-react-native/icons/ruler';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Icon, Text, Touchable, XStack, YStack } from '../../../components';
 import { useSettings } from '../../hooks/appState';
@@ -24,14 +25,23 @@ export function MeasurementLine({ calculation, onPress }: MeasurementLineProps):
       borderRadius="$control"
       backgroundColor="$surfaceMuted"
     >
-      <Icon icon={Ruler} size={18} color="accent" />
+      {calculation.cautions?.length ? (
+        <Icon icon={TriangleAlert} size={18} color="warning" />
+      ) : (
+        <Icon icon={Ruler} size={18} color="accent" />
+      )}
       <YStack flex={1}>
         <Text variant="secondary" weight="semibold">
           {`${calculation.resultLabel} ${formatValue(calculation.result, diameterUnit)}`}
         </Text>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color={calculation.tone === 'warning' ? 'warning' : 'textMuted'}>
           {calculation.interpretation}
         </Text>
+        {calculation.cautions?.map((caution) => (
+          <Text key={caution} variant="caption" color="warning">
+            {caution}
+          </Text>
+        ))}
       </YStack>
       {onPress && <Icon icon={ChevronRight} size={20} />}
     </XStack>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Calculator from 'lucide-react-native/icons/calculator';
 import { useDeferredValue, type ReactElement } from 'react';
-import { Button, ButtonRow, FadeIn, YStack } from '../../../components';
+import { Button, ButtonRow, FadeIn, YStack, useDoubleTapLock } from '../../../components';
 import { MeasurementLine } from '../../components/calculation/MeasurementLine';
 import { BlockProgress } from '../../components/step/BlockProgress';
 import { CauseList } from '../../components/step/CauseList';
@@ -9,7 +9,6 @@ import { StepLayout } from '../../components/step/StepLayout';
 import { StepQuestion } from '../../components/step/StepQuestion';
 import { useContent, useRunStore, useServices } from '../../hooks/appState';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { useAnswerLock } from '../../hooks/useAnswerLock';
 import { getCurrentStep, listSteps } from '../../services/algorithm/listSteps';
 import type { Run } from '../../services/algorithm/run';
 import { getById } from '../../services/content/getById';
@@ -35,7 +34,7 @@ export function RunStep({ run, algorithm }: RunStepProps): ReactElement {
   const step = getCurrentStep(steps, run);
   const { node, option } = step;
   const isFirstStep = step === steps[0];
-  const isLocked = useAnswerLock(node.id);
+  const isLocked = useDoubleTapLock(node.id);
   const calculator = node.calculator && getById(calculators, node.calculator.calculatorId);
   const measurement = run.calculations.find(({ nodeId }) => nodeId === node.id);
 
@@ -63,7 +62,7 @@ export function RunStep({ run, algorithm }: RunStepProps): ReactElement {
   return (
     <StepLayout
       stepKey={node.id}
-      header={<StepAlerts algorithm={algorithm} path={run.path} isLocked={isLocked} />}
+      header={<StepAlerts algorithm={algorithm} path={run.path} />}
       illustration={<StepScan node={deferredNode} option={deferredOption} />}
       answers={
         <FadeIn key={node.id}>
@@ -93,6 +92,7 @@ export function RunStep({ run, algorithm }: RunStepProps): ReactElement {
                 navigation.navigate('StepCalculator', {
                   calculatorId: calculator.id,
                   nodeId: node.id,
+                  fixedModeId: node.calculator?.modeId,
                 })
               }
             />

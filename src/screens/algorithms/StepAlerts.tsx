@@ -21,12 +21,10 @@ import type { Algorithm } from '../../services/content/schemas/algorithmSchema';
 interface StepAlertsProps {
   algorithm: Algorithm;
   path: StepAnswer[];
-  /** While true, the second tap of a double tap cannot dismiss the sheet unread. */
-  isLocked: boolean;
 }
 
 /** Opens each new time-critical alert as a sheet, then keeps it in view as one line. */
-export function StepAlerts({ algorithm, path, isLocked }: StepAlertsProps): ReactElement | null {
+export function StepAlerts({ algorithm, path }: StepAlertsProps): ReactElement | null {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { haptics } = useServices();
@@ -46,11 +44,11 @@ export function StepAlerts({ algorithm, path, isLocked }: StepAlertsProps): Reac
   }, [haptics, newTitles]);
 
   function acknowledgeAlerts(): void {
-    if (!isLocked) setAcknowledgedIds(alertIds);
+    setAcknowledgedIds(alertIds);
   }
 
   function openResult(): void {
-    setAcknowledgedIds(alertIds);
+    acknowledgeAlerts();
     navigation.navigate('Result');
   }
 
@@ -81,19 +79,8 @@ export function StepAlerts({ algorithm, path, isLocked }: StepAlertsProps): Reac
         onClose={acknowledgeAlerts}
         footer={
           <ButtonRow>
-            <Button
-              label="See result"
-              variant="secondary"
-              isFlexible
-              isDisabled={isLocked}
-              onPress={openResult}
-            />
-            <Button
-              label="Continue scan"
-              isFlexible
-              isDisabled={isLocked}
-              onPress={acknowledgeAlerts}
-            />
+            <Button label="See result" variant="secondary" isFlexible onPress={openResult} />
+            <Button label="Continue scan" isFlexible onPress={acknowledgeAlerts} />
           </ButtonRow>
         }
       />

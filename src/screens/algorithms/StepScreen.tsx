@@ -7,6 +7,7 @@ import { useContent, useRunStore } from '../../hooks/appState';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { hasEntries } from '../../services/algorithm/runTransitions';
 import { getById } from '../../services/content/getById';
+import { joinParts } from '../../services/history/summarizeRecord';
 import type { ScreenProps } from '../navigation/rootStack';
 import { RunStep } from './RunStep';
 
@@ -17,13 +18,17 @@ export function StepScreen({ navigation }: ScreenProps<'Step'>): ReactElement | 
   const run = useSelector(runStore.run$);
   const algorithm = run && getById(algorithms, run.algorithmId);
   const hasResult = run !== undefined && hasEntries(run);
+  const title = joinParts([
+    algorithm?.name ?? '',
+    run?.predecessor ? run.predecessor.label || 'Repeat' : '',
+  ]);
   useKeepAwake();
 
   useFocusEffect(useCallback(() => runStore.reopenRun(), [runStore]));
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      title: algorithm?.name ?? '',
+      title,
       headerLeft: () => (
         <IconButton icon={X} label="Leave run" color="accent" onPress={navigation.goBack} />
       ),
@@ -35,7 +40,7 @@ export function StepScreen({ navigation }: ScreenProps<'Step'>): ReactElement | 
         />
       ),
     });
-  }, [navigation, algorithm, hasResult]);
+  }, [navigation, title, hasResult]);
 
   return run && algorithm ? <RunStep run={run} algorithm={algorithm} /> : null;
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useLayoutEffect, useMemo, type ReactElement } from 'react';
 import { useContent, useSettings } from '../../hooks/appState';
+import { restrictToMode } from '../../services/calculators/measurementForm';
 import { getById } from '../../services/content/getById';
 import { MeasurementView } from './measurement/MeasurementView';
 import type { ResultHandling } from './resultHandling';
@@ -10,6 +11,8 @@ interface CalculatorViewProps {
   calculatorId: string;
   overrideIds?: readonly string[];
   initialModeId?: string;
+  /** Removes the other modes. */
+  fixedModeId?: string;
   handling: ResultHandling;
 }
 
@@ -17,11 +20,18 @@ export function CalculatorView({
   calculatorId,
   overrideIds = [],
   initialModeId,
+  fixedModeId,
   handling,
 }: CalculatorViewProps): ReactElement {
   const navigation = useNavigation();
   const { diameterUnit } = useSettings();
-  const calculator = getById(useContent().calculators, calculatorId);
+  const { calculators } = useContent();
+  const calculator = useMemo(() => {
+    const definition = getById(calculators, calculatorId);
+    return fixedModeId && definition.kind === 'measurement'
+      ? restrictToMode(definition, fixedModeId)
+      : definition;
+  }, [calculators, calculatorId, fixedModeId]);
 
   useLayoutEffect(() => {
     navigation.setOptions({ title: calculator.name });

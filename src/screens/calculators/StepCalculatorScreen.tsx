@@ -21,7 +21,7 @@ export function StepCalculatorScreen({
   navigation,
   route,
 }: ScreenProps<'StepCalculator'>): ReactElement {
-  const { calculatorId, nodeId } = route.params;
+  const { calculatorId, nodeId, fixedModeId } = route.params;
   const runStore = useRunStore();
 
   useLayoutEffect(() => {
@@ -53,6 +53,7 @@ export function StepCalculatorScreen({
     <CalculatorView
       calculatorId={calculatorId}
       initialModeId={findEarlierModeId(runStore.requireRun(), calculatorId)}
+      fixedModeId={fixedModeId}
       handling={{ renderAction }}
     />
   );

@@ -6,7 +6,7 @@ import { StepCalculatorScreen } from './StepCalculatorScreen';
 
 export type CalculatorParamList = {
   Calculator: { calculatorId: string; overrideIds?: string[]; predecessor?: Predecessor };
-  StepCalculator: { calculatorId: string; nodeId: string };
+  StepCalculator: { calculatorId: string; nodeId: string; fixedModeId?: string };
 };
 
 export function renderCalculatorRoutes(): ReactElement {

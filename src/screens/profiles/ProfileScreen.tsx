@@ -15,6 +15,7 @@ import { getCalculatorIcon } from '../../components/calculation/calculatorIcons'
 import { SourceLinks } from '../../components/reference/SourceLinks';
 import { TermChips } from '../../components/reference/TermChips';
 import { useContent } from '../../hooks/appState';
+import { listProfileCalculatorIds } from '../../services/algorithm/listProfileCalculatorIds';
 import { getById } from '../../services/content/getById';
 import { listProfileTexts } from '../../services/reference/listProfileTexts';
 import type { ScreenProps } from '../navigation/rootStack';
@@ -31,6 +32,9 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
   const { profileId, findingTags, resultCalculator } = route.params;
   const content = useContent();
   const profile = getById(content.profiles, profileId);
+  const calculatorIds = findingTags
+    ? listProfileCalculatorIds(content, profile, resultCalculator?.calculatorId)
+    : profile.calculatorIds;
   const [isHeadingOffScreen, setIsHeadingOffScreen] = useState(false);
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -73,10 +77,10 @@ export function ProfileScreen({ route, navigation }: ScreenProps<'Profile'>): Re
         <BulletSection title="Key ultrasound findings" items={profile.keyFindings} />
         {!findingTags && <ProfileManagement profile={profile} findingTags={[]} />}
         <BulletSection title="Pitfalls" items={profile.pitfalls} />
-        {profile.calculatorIds.length > 0 && (
+        {calculatorIds.length > 0 && (
           <Section title="Calculators">
             <RowGroup>
-              {profile.calculatorIds.map((calculatorId) => (
+              {calculatorIds.map((calculatorId) => (
                 <ListRow
                   key={calculatorId}
                   title={getById(content.calculators, calculatorId).name}

@@ -134,6 +134,18 @@ describe('linkCalculation', () => {
     });
   });
 
+  test('a contradicting answer unlinks an attached measurement', () => {
+    const volume = buildMeasurement('pleural_fluid', 'pleural_volume', 'estimate');
+    const run = linkCalculation(dyspnea, buildRun({}, dyspnea), volume);
+    expect(answerStep(dyspnea, run, 'pleural_fluid', 'none').calculations).toEqual([]);
+  });
+
+  test('a measurement removes the answer that it contradicts', () => {
+    const volume = buildMeasurement('pleural_fluid', 'pleural_volume', 'estimate');
+    const run = linkCalculation(dyspnea, buildRun({ pleural_fluid: 'none' }, dyspnea), volume);
+    expect(run).toMatchObject({ path: [], calculations: [{ nodeId: 'pleural_fluid' }] });
+  });
+
   test('rejects a calculation from another calculator', () => {
     expect(() =>
       linkCalculation(shock, buildRun({}), buildMeasurement('ivc', 'vti', 'responsive')),

@@ -16,6 +16,10 @@ export function createRun(algorithm: Algorithm, identity: RunIdentity): Run {
   };
 }
 
+function isContradicting(node: StepNode, optionId: string | undefined): boolean {
+  return node.calculator?.contradictingOptionIds?.some((id) => id === optionId) ?? false;
+}
+
 /** Drops the answers and calculations of steps that no longer apply, and of changed answers. */
 function pruneRun(algorithm: Algorithm, run: Run): Run {
   const steps = listSteps(algorithm, run.path);
@@ -24,7 +28,8 @@ function pruneRun(algorithm: Algorithm, run: Run): Run {
   );
   const calculations = run.calculations.filter((linked) => {
     const step = steps.find(({ node }) => node.id === linked.nodeId);
-    return step && (linked.filledOptionId === null || linked.filledOptionId === step.option?.id);
+    if (!step || isContradicting(step.node, step.option?.id)) return false;
+    return linked.filledOptionId === null || linked.filledOptionId === step.option?.id;
   });
   return { ...run, path, calculations };
 }
@@ -60,7 +65,7 @@ function selectFilledOptionId(node: StepNode, bandId: string, run: Run): string 
 
 /**
  * Links a calculation to its step in place of any earlier one, and fills the answer that its band
- * maps to. An answer that only the replaced calculation supported is removed.
+ * maps to. An answer that contradicts it, or that the replaced calculation filled, is removed.
  */
 export function linkCalculation(
   algorithm: Algorithm,
@@ -81,7 +86,8 @@ export function linkCalculation(
   };
 
   if (filledOptionId !== null) return answerStep(algorithm, linkedRun, nodeId, filledOptionId);
-  if (!replaced?.filledOptionId) return linkedRun;
+  const answer = run.path.find((candidate) => candidate.nodeId === nodeId);
+  if (!replaced?.filledOptionId && !isContradicting(node, answer?.optionId)) return linkedRun;
   return pruneRun(algorithm, { ...linkedRun, path: omitAnswer(run, nodeId) });
 }
 

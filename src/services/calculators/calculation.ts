@@ -21,6 +21,8 @@ export const calculationSchema = v.object({
   interpretation: v.string(),
   tone: v.picklist(['neutral', 'accent', 'warning', 'critical']),
   notes: v.array(v.string()),
+  /** Those of `notes` that limit the result. They accompany it on a step and on a run's result. */
+  cautions: v.optional(v.array(v.string())),
 });
 
 export type Calculation = v.InferOutput<typeof calculationSchema>;

@@ -15,5 +15,6 @@ export function describeVerdict(
     interpretation: verdict.interpretation,
     tone: verdict.tone,
     notes: verdict.detail ? [verdict.detail, ...cautions] : [...cautions],
+    cautions: [...cautions],
   };
 }

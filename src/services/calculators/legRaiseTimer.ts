@@ -7,6 +7,8 @@ export interface LegRaiseTimer {
   remainingSeconds: number;
 }
 
+export type EntryTiming = Pick<LegRaiseTimer, 'phase' | 'elapsedSeconds'>;
+
 /** Derives the timer from timestamps, so that time spent in the background counts. */
 export function getLegRaiseTimer(
   { timerSeconds, windowSeconds }: LegRaiseGuide,
@@ -30,7 +32,7 @@ export function formatSeconds(seconds: number): string {
 export function addTiming(
   result: MeasurementResult,
   guide: LegRaiseGuide,
-  timer: LegRaiseTimer,
+  timer: EntryTiming,
 ): MeasurementResult {
   const timing = `Entered ${formatSeconds(timer.elapsedSeconds)} after the legs were raised.`;
   const cautions = timer.phase === 'expired' ? [guide.lateWarning] : [];
@@ -40,6 +42,7 @@ export function addTiming(
     calculation: {
       ...result.calculation,
       notes: [...result.calculation.notes, timing, ...cautions],
+      cautions: [...result.cautions, ...cautions],
     },
   };
 }

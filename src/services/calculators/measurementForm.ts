@@ -60,3 +60,14 @@ export function listMethods(
     (method) => method.modeId === undefined || method.modeId === modeId,
   );
 }
+
+/** Returns `calculator` with `modeId` as its only mode. */
+export function restrictToMode(
+  calculator: MeasurementCalculator,
+  modeId: string,
+): MeasurementCalculator {
+  const { modeSwitch } = calculator;
+  if (!modeSwitch) return calculator;
+  const modes = modeSwitch.modes.filter((mode) => mode.id === modeId);
+  return { ...calculator, modeSwitch: { ...modeSwitch, modes } };
+}

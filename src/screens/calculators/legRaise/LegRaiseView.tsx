@@ -6,6 +6,7 @@ import { useServices } from '../../../hooks/appState';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import type { MeasurementFormState } from '../../../hooks/useMeasurementForm';
+import type { EntryTiming } from '../../../services/calculators/legRaiseTimer';
 import type { LegRaiseGuide } from '../../../services/content/schemas/calculatorSchema';
 import type { ResultHandling } from '../resultHandling';
 import { useHeaderAction } from '../useHeaderAction';
@@ -19,11 +20,18 @@ interface LegRaiseViewProps {
   guide: LegRaiseGuide;
   state: MeasurementFormState;
   handling: ResultHandling;
+  onEntry: (timing: EntryTiming) => void;
   /** A stable function. */
   onExit: () => void;
 }
 
-export function LegRaiseView({ guide, state, handling, onExit }: LegRaiseViewProps): ReactElement {
+export function LegRaiseView({
+  guide,
+  state,
+  handling,
+  onEntry,
+  onExit,
+}: LegRaiseViewProps): ReactElement {
   const navigation = useNavigation();
   const { getCurrentTime } = useServices();
   const [stage, setStage] = useState<Stage>({ name: 'baseline' });
@@ -70,6 +78,7 @@ export function LegRaiseView({ guide, state, handling, onExit }: LegRaiseViewPro
           startedAt={stage.startedAt}
           state={state}
           handling={handling}
+          onEntry={onEntry}
           onRestart={showBaseline}
         />
       );

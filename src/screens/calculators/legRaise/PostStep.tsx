@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Callout, Chip, Screen, Text } from '../../../../components';
 import type { MeasurementFormState } from '../../../hooks/useMeasurementForm';
-import { addTiming, type LegRaiseTimer } from '../../../services/calculators/legRaiseTimer';
+import type { LegRaiseTimer } from '../../../services/calculators/legRaiseTimer';
 import { getById } from '../../../services/content/getById';
 import type { LegRaiseGuide } from '../../../services/content/schemas/calculatorSchema';
 import { BeatControls } from '../measurement/BeatControls';
@@ -32,25 +32,16 @@ export function PostStep({
   onRestart,
 }: PostStepProps): ReactElement {
   const field = getById(state.calculator.fields, guide.postFieldId);
-  const { evaluation } = state;
-  const timedEvaluation =
-    evaluation?.status === 'valid'
-      ? { ...evaluation, result: addTiming(evaluation.result, guide, timer) }
-      : evaluation;
-  const footer = (
-    <MeasurementFooter state={{ ...state, evaluation: timedEvaluation }} handling={handling} />
-  );
 
   return (
-    <Screen layout="form" footer={footer}>
+    <Screen layout="form" footer={<MeasurementFooter state={state} handling={handling} />}>
       <GuideHeading stepIndex={2} />
       <TimerCard guide={guide} timer={timer} isStopped={isEntered} />
-      {timer.phase === 'expired' ? (
-        <Callout tone="warning" icon={TriangleAlert} message={guide.lateWarning} />
-      ) : (
-        <Text paddingHorizontal={4}>{guide.measureInstruction}</Text>
-      )}
+      <Text paddingHorizontal={4}>{guide.measureInstruction}</Text>
       <MeasurementFields state={state} fields={[field]} hasInitialFocus />
+      {timer.phase === 'expired' && !isEntered && (
+        <Callout tone="warning" icon={TriangleAlert} message={guide.lateWarning} />
+      )}
       <BeatControls state={state}>
         <Chip label="Restart test" icon={RotateCcw} onPress={onRestart} />
       </BeatControls>

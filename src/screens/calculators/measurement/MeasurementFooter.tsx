@@ -4,6 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   Button,
   ButtonRow,
+  DoubleTapGuard,
   Icon,
   Text,
   TONE_COLORS,
@@ -94,15 +95,21 @@ export function MeasurementFooter({ state, handling }: MeasurementFooterProps): 
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { isStacked } = useLayoutScale();
   const hasStatus = isKeyboardVisible || isStacked;
-  if (state.evaluation?.status === 'unitUnconfirmed') {
-    return <UnitQuestionView question={state.evaluation.question} onAnswer={state.replaceForm} />;
-  }
+  const question =
+    state.evaluation?.status === 'unitUnconfirmed' ? state.evaluation.question : undefined;
   return (
-    <XStack gap={12} alignItems="center">
-      {hasStatus && <CompactStatus state={state} />}
-      <YStack flexGrow={hasStatus ? 0 : 1} flexShrink={1} maxWidth={hasStatus ? '42%' : '100%'}>
-        {handling.renderAction(getCurrentResult(state)?.calculation)}
-      </YStack>
-    </XStack>
+    <>
+      {question ? (
+        <UnitQuestionView question={question} onAnswer={state.replaceForm} />
+      ) : (
+        <XStack gap={12} alignItems="center">
+          {hasStatus && <CompactStatus state={state} />}
+          <YStack flexGrow={hasStatus ? 0 : 1} flexShrink={1} maxWidth={hasStatus ? '42%' : '100%'}>
+            {handling.renderAction(getCurrentResult(state)?.calculation)}
+          </YStack>
+        </XStack>
+      )}
+      <DoubleTapGuard lockKey={question ? 'question' : 'action'} />
+    </>
   );
 }

@@ -45,7 +45,7 @@ export function MeasurementFormView({
 
   return (
     <Screen layout="form" footer={<MeasurementFooter state={state} handling={handling} />}>
-      {calculator.modeSwitch && mode && (
+      {calculator.modeSwitch && calculator.modeSwitch.modes.length > 1 && mode && (
         <SegmentedControl
           label={calculator.modeSwitch.label}
           options={calculator.modeSwitch.modes.map(({ id, shortLabel }) => ({

@@ -1,5 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useMeasurementForm } from '../../../hooks/useMeasurementForm';
+import { useTimedForm } from '../../../hooks/useTimedForm';
 import type {
   LegRaiseGuide,
   MeasurementCalculator,
@@ -20,11 +21,17 @@ export function MeasurementView({
   initialModeId,
   handling,
 }: MeasurementViewProps): ReactElement {
-  const state = useMeasurementForm(calculator, initialModeId);
+  const [state, setTiming] = useTimedForm(useMeasurementForm(calculator, initialModeId));
   const [openGuide, setOpenGuide] = useState<LegRaiseGuide>();
   const closeGuide = useCallback(() => setOpenGuide(undefined), []);
   return openGuide ? (
-    <LegRaiseView guide={openGuide} state={state} handling={handling} onExit={closeGuide} />
+    <LegRaiseView
+      guide={openGuide}
+      state={state}
+      handling={handling}
+      onEntry={setTiming}
+      onExit={closeGuide}
+    />
   ) : (
     <MeasurementFormView state={state} handling={handling} onOpenGuide={setOpenGuide} />
   );

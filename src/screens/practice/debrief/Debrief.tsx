@@ -1,9 +1,8 @@
 import { useSelector } from '@legendapp/state/react';
 import { useState, type ReactElement } from 'react';
-import { Button, Screen, SegmentedControl, Text } from '../../../../components';
+import { Button, Screen, SegmentedControl, Text, useDoubleTapLock } from '../../../../components';
 import { RunResultView } from '../../../components/result/RunResultView';
 import { useContent, usePracticeStore } from '../../../hooks/appState';
-import { useAnswerLock } from '../../../hooks/useAnswerLock';
 import { evaluateRun } from '../../../services/algorithm/evaluateRun';
 import { listRevealedAnswers, type Attempt } from '../../../services/practice/attempt';
 import { findNextCase } from '../../../services/practice/findNextCase';
@@ -30,7 +29,7 @@ export function Debrief({ attempt, onOpenCase }: DebriefProps): ReactElement {
   const scores = useSelector(usePracticeStore().scores$);
   const [sectionName, setSectionName] = useState<SectionName>('review');
   // The footer appears where "See the debrief" was.
-  const isLocked = useAnswerLock(practiceCase.id);
+  const isLocked = useDoubleTapLock(practiceCase.id);
   const result = evaluateRun(content, algorithm, listRevealedAnswers(attempt));
   const nextCase = findNextCase(content.practiceCases.cases, practiceCase.id, scores);
   return (

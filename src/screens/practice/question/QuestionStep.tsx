@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { Button, Card, FadeIn, Text, YStack } from '../../../../components';
+import { Button, Card, FadeIn, Text, YStack, useDoubleTapLock } from '../../../../components';
 import { BlockProgress } from '../../../components/step/BlockProgress';
 import { CauseList } from '../../../components/step/CauseList';
 import { StepLayout } from '../../../components/step/StepLayout';
 import { StepQuestion } from '../../../components/step/StepQuestion';
-import { useAnswerLock } from '../../../hooks/useAnswerLock';
 import { listSteps } from '../../../services/algorithm/listSteps';
 import { isCorrect, listRevealedAnswers, type Attempt } from '../../../services/practice/attempt';
 import type { Question } from '../../../services/practice/listQuestions';
@@ -41,7 +40,7 @@ export function QuestionStep({
   const isAnswered = chosenOptionId !== undefined;
   // Next appears where an answer was, so the lock also applies after the answer.
   const stepKey = `${question.id}:${isAnswered}`;
-  const isLocked = useAnswerLock(stepKey);
+  const isLocked = useDoubleTapLock(stepKey);
   const verdict = isCorrect(question, chosenOptionId) ? 'Correct' : 'Not quite';
 
   const answers = (

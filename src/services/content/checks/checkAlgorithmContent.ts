@@ -95,11 +95,15 @@ function checkStepCalculator(content: Content, step: StepNode, location: string)
     return [`Kind "${step.kind}" does not match the calculator field of ${location}`];
   }
   if (!step.calculator) return [];
-  const { calculatorId, optionIdByBandId } = step.calculator;
+  const { calculatorId, modeId, contradictingOptionIds = [], optionIdByBandId } = step.calculator;
   const errors = checkReferences([calculatorId], content.calculators, 'calculatorId', location);
   if (errors.length > 0) return errors;
-  const bands = listBandIds(getById(content.calculators, calculatorId)).map((id) => ({ id }));
+  const calculator = getById(content.calculators, calculatorId);
+  const bands = listBandIds(calculator).map((id) => ({ id }));
+  const modes = calculator.kind === 'score' ? [] : (calculator.modeSwitch?.modes ?? []);
   return [
+    ...checkReferences([modeId], modes, 'modeId', location),
+    ...checkReferences(contradictingOptionIds, step.options, 'optionId', location),
     ...checkReferences(Object.keys(optionIdByBandId), bands, 'bandId', location),
     ...checkReferences(Object.values(optionIdByBandId), step.options, 'optionId', location),
   ];

@@ -30,6 +30,10 @@ const stepNodeSchema = v.strictObject({
   calculator: v.optional(
     v.strictObject({
       calculatorId: idSchema,
+      /** Limits the calculator to this mode. */
+      modeId: v.optional(idSchema),
+      /** Answers that contradict any measurement. The later of the two removes the other. */
+      contradictingOptionIds: v.optional(idListSchema),
       /** A band without an entry attaches the measurement and leaves the answer unchanged. */
       optionIdByBandId: v.record(idSchema, idSchema),
     }),
