@@ -58,7 +58,7 @@ export function Screen({
   const footerBar = footer ? (
     <View
       style={[
-        hasFooterDivider && styles.dividedFooter,
+        hasFooterDivider ? styles.dividedFooter : styles.plainFooter,
         {
           backgroundColor: colors.background,
           borderColor: colors.border,
@@ -124,5 +124,7 @@ const styles = StyleSheet.create({
   },
   list: { ...CONTENT_COLUMN_STYLE, flex: 1 },
   dividedFooter: { paddingTop: GAP, borderTopWidth: StyleSheet.hairlineWidth },
+  // Overlaps the content's bottom padding, so that the gap also shows while the content scrolls.
+  plainFooter: { paddingTop: 8, marginTop: -8 },
   footerContent: { ...CONTENT_COLUMN_STYLE, gap: GAP, paddingHorizontal: SCREEN_PADDING },
 });

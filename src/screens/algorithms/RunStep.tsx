@@ -67,7 +67,6 @@ export function RunStep({ run, algorithm }: RunStepProps): ReactElement {
       answers={
         <FadeIn key={node.id}>
           <YStack gap={6}>
-            {measurement && <MeasurementLine calculation={measurement.calculation} />}
             <StepAnswers step={step} isDisabled={isLocked} onSelect={selectAnswer} />
           </YStack>
         </FadeIn>
@@ -111,6 +110,7 @@ export function RunStep({ run, algorithm }: RunStepProps): ReactElement {
         <Breadcrumb steps={steps} currentNodeId={node.id} onSelectStep={runStore.goToStep} />
         <StepQuestion title={node.title} prompt={node.prompt} />
       </YStack>
+      {measurement && <MeasurementLine calculation={measurement.calculation} />}
       {node.causes && <CauseList node={node} />}
     </StepLayout>
   );
