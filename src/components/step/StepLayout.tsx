@@ -4,7 +4,7 @@ import { Screen, useLayoutScale } from '../../../components';
 import { useAreAnswersPinned } from './useAreAnswersPinned';
 
 interface StepLayoutProps {
-  /** Changes with the step, which scrolls back to the top. */
+  /** The step scrolls back to the top when this changes. */
   stepKey: string;
   /** Pinned under the navigation bar. */
   header?: ReactNode;

@@ -61,7 +61,7 @@ export function RunStep({ run, algorithm }: RunStepProps): ReactElement {
 
   return (
     <StepLayout
-      stepKey={node.id}
+      stepKey={measurement?.id ?? node.id}
       header={<StepAlerts algorithm={algorithm} path={run.path} />}
       illustration={<StepScan node={deferredNode} option={deferredOption} />}
       answers={
