@@ -28,7 +28,7 @@ export function formatSeconds(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
-/** Records when the second measurement was entered, with a caution if that was after the window. */
+/** Records when the second measurement was entered, with a caution if that was late. */
 export function addTiming(
   result: MeasurementResult,
   guide: LegRaiseGuide,

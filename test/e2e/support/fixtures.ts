@@ -39,6 +39,8 @@ export const test = baseTest.extend<AppOptions>({
 const EXPECTED_CONSOLE_MESSAGES = [
   // React Navigation, in development builds only.
   /props\.pointerEvents is deprecated/,
+  // Reanimated, in development builds only.
+  /Reduced motion setting is enabled/,
 ];
 
 export { expect };
