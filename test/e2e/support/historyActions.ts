@@ -17,7 +17,8 @@ export async function scrollToRecord(page: Page, name: RegExp) {
   const row = getButton(page, name).first();
   for (let scrollCount = 0; scrollCount < MAX_SCROLL_COUNT; scrollCount++) {
     await page.waitForTimeout(SCROLL_INTERVAL_MS);
-    if (await hasReachedViewport(row)) break;
+    // The row can be recycled between the lookup and the measurement, so it is looked up again.
+    if ((await hasReachedViewport(row)) && (await row.isVisible())) break;
     await page.mouse.move(160, 400);
     await page.mouse.wheel(0, SCROLL_STEP);
   }
