@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { YStack } from '@tamagui/stacks';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { ROW_STYLE } from './theme/metrics';
 import { Touchable } from './Touchable';
 
 interface CheckboxRowProps {
@@ -26,7 +26,7 @@ export function CheckboxRow({
       role="checkbox"
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
-      style={styles.row}
+      style={ROW_STYLE}
     >
       <YStack
         width={24}
@@ -52,14 +52,3 @@ export function CheckboxRow({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 16,
-    paddingVertical: 10,
-  },
-});

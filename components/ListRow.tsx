@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import type { ColorName } from './theme/colors';
+import { ROW_STYLE } from './theme/metrics';
 import { useLayoutScale } from './theme/ThemeProvider';
 import { Touchable } from './Touchable';
 
@@ -61,23 +62,15 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={ROW_STYLE}>
       {children}
     </Touchable>
   ) : (
-    <View style={styles.row}>{children}</View>
+    <View style={ROW_STYLE}>{children}</View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 52,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-  },
   body: { flex: 1, gap: 2 },
   inlineBody: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   titles: { gap: 1 },

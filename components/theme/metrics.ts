@@ -11,3 +11,13 @@ export const CONTENT_COLUMN_STYLE = {
   maxWidth: MAX_CONTENT_WIDTH,
   alignSelf: 'center',
 } as const;
+
+/** One row of a `RowGroup`. */
+export const ROW_STYLE = {
+  minHeight: 52,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 12,
+  paddingHorizontal: 16,
+  paddingVertical: 12,
+} as const;

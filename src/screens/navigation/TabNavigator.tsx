@@ -29,6 +29,14 @@ export type TabParamList = {
   History: undefined;
 };
 
+const TAB_SCREENS = [
+  { name: 'Algorithms', component: AlgorithmsScreen, icon: Workflow },
+  { name: 'Calculators', component: CalculatorsScreen, icon: Calculator },
+  { name: 'Profiles', component: ProfilesScreen, icon: HeartPulse },
+  { name: 'Reference', component: ReferenceScreen, icon: BookOpen },
+  { name: 'History', component: HistoryScreen, icon: History },
+] as const;
+
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 function createTabOptions(name: string, icon: LucideIcon): BottomTabNavigationOptions {
@@ -61,31 +69,14 @@ export function TabNavigator(): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       }}
     >
-      <Tabs.Screen
-        name="Algorithms"
-        component={AlgorithmsScreen}
-        options={createTabOptions('Algorithms', Workflow)}
-      />
-      <Tabs.Screen
-        name="Calculators"
-        component={CalculatorsScreen}
-        options={createTabOptions('Calculators', Calculator)}
-      />
-      <Tabs.Screen
-        name="Profiles"
-        component={ProfilesScreen}
-        options={createTabOptions('Profiles', HeartPulse)}
-      />
-      <Tabs.Screen
-        name="Reference"
-        component={ReferenceScreen}
-        options={createTabOptions('Reference', BookOpen)}
-      />
-      <Tabs.Screen
-        name="History"
-        component={HistoryScreen}
-        options={createTabOptions('History', History)}
-      />
+      {TAB_SCREENS.map(({ name, component, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={createTabOptions(name, icon)}
+        />
+      ))}
     </Tabs.Navigator>
   );
 }
