@@ -31,21 +31,9 @@ export function DisclaimerScreen(): ReactElement {
     });
   }
 
-  const acceptanceControls = (
-    <>
-      <Card>
-        <CheckboxRow
-          label="I am a healthcare professional"
-          isChecked={isProfessional}
-          onChange={setIsProfessional}
-        />
-      </Card>
-      <Button label="Continue" isDisabled={!isProfessional} onPress={submitAcceptance} />
-    </>
-  );
-
+  // The controls follow the text and are not pinned, so that accepting requires scrolling past it.
   return (
-    <Screen safeEdges={['top', 'bottom']} footer={!isStacked && acceptanceControls}>
+    <Screen safeEdges={['top', 'bottom']}>
       <YStack
         flexGrow={1}
         maxHeight={isStacked ? undefined : 360}
@@ -66,7 +54,15 @@ export function DisclaimerScreen(): ReactElement {
         </Text>
       </YStack>
       <DisclaimerText />
-      {isStacked && acceptanceControls}
+
+      <Card>
+        <CheckboxRow
+          label="I am a healthcare professional"
+          isChecked={isProfessional}
+          onChange={setIsProfessional}
+        />
+      </Card>
+      <Button label="Continue" isDisabled={!isProfessional} onPress={submitAcceptance} />
     </Screen>
   );
 }
